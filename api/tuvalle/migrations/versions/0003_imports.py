@@ -1,0 +1,8 @@
+"""Corrections and water bodies."""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Place names and keyword search."""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

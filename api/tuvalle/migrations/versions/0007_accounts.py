@@ -1,0 +1,8 @@
+"""Users, sign-in codes and sessions."""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass

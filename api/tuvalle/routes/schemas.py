@@ -1,0 +1,37 @@
+from typing import Literal
+
+from pydantic import Field
+
+from tuvalle.places.listing import RecordQuery
+from tuvalle.places.schemas import PlaceSummary, RecordProvenance, RecordSummary
+from tuvalle.routes.enums import RouteType, Topology
+from tuvalle.schemas import ApiModel
+
+
+class RouteQuery(RecordQuery):
+    type: list[RouteType] = Field(default=[], max_length=len(RouteType))
+
+
+class RouteSummary(RecordSummary):
+    type: RouteType
+    topology: Topology
+    length_m: int
+    ascent_m: int | None
+    descent_m: int | None
+    lit_length_m: int | None
+
+
+class RouteGeometry(ApiModel):
+    type: Literal["MultiLineString"] = "MultiLineString"
+    coordinates: list[list[list[float]]]
+
+
+class RoutePlace(PlaceSummary):
+    distance_along_m: int
+
+
+class RouteDetail(RouteSummary, RecordProvenance):
+    description: str | None
+    geometry: RouteGeometry
+    elevation_profile: list[list[float]] | None
+    places: list[RoutePlace]
