@@ -1,7 +1,7 @@
 from datetime import datetime
 
 import shapely
-from sqlalchemy import Computed, FetchedValue, ForeignKey, Identity, false, func
+from sqlalchemy import ARRAY, Computed, FetchedValue, ForeignKey, Identity, Text, false, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tuvalle.database import Base
@@ -41,6 +41,10 @@ class MapRecord(Base):
     retired_at: Mapped[datetime | None]
     hidden: Mapped[bool] = mapped_column(server_default=false())
     is_visible: Mapped[bool] = mapped_column(server_default=FetchedValue())
+    # The columns changed outside an import. A trigger fills it, and imports leave them alone.
+    corrected_columns: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), server_default="{}", deferred=True
+    )
 
 
 class Place(MapRecord):
