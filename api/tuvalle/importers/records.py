@@ -67,4 +67,13 @@ class SkippedRecord:
     retained_source_id: str | None = None
 
 
-SourceRecord = PlaceRecord | RouteRecord | SkippedRecord
+@dataclass(frozen=True)
+class SourceNotice:
+    """A remark about the source as a whole, shown in the summary."""
+
+    message: str
+    # True when the source is known to be incomplete, so that absence proves nothing.
+    prevents_retirement: bool = False
+
+
+SourceRecord = PlaceRecord | RouteRecord | SkippedRecord | SourceNotice

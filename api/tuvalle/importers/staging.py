@@ -1,7 +1,8 @@
 """Streams records into temporary tables with COPY."""
 
+from collections import Counter
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, fields
+from dataclasses import dataclass, field, fields
 from operator import attrgetter
 from typing import cast
 
@@ -10,11 +11,11 @@ import psycopg
 from sqlalchemy import Connection, text
 
 from tuvalle.geometry import encode_geometry
-from tuvalle.importers.records import PlaceRecord, RouteRecord, SkippedRecord, SourceRecord
+from tuvalle.importers.records import PlaceRecord, RouteRecord, SkippedRecord, SourceNotice, SourceRecord
 from tuvalle.routes.measurement import RouteMeasurement, measure_route
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class RecordTable:
     name: str
     # The columns that a source supplies, in the order of the COPY rows.
@@ -27,8 +28,15 @@ class RecordTable:
         return f"staged_{self.name}"
 
 
+@dataclass
+class StagingResult:
+    record_counts: Counter[RecordTable] = field(default_factory=Counter)
+    skipped_records: list[SkippedRecord] = field(default_factory=list)
+    notices: list[SourceNotice] = field(default_factory=list)
+
+
 def get_field_names(record_class: type, *excluded_names: str) -> tuple[str, ...]:
-    return tuple(field.name for field in fields(record_class) if field.name not in excluded_names)
+    return tuple(item.name for item in fields(record_class) if item.name not in excluded_names)
 
 
 PLACE_FIELDS = get_field_names(PlaceRecord, "outline")
@@ -83,21 +91,25 @@ def create_staging_table(connection: Connection, table: RecordTable) -> None:
     )
 
 
-def stage_records(connection: Connection, records: Iterable[SourceRecord]) -> list[SkippedRecord]:
-    """Fill both staging tables, one batch in memory at a time, and return the skipped records."""
+def stage_records(connection: Connection, records: Iterable[SourceRecord]) -> StagingResult:
+    """Fill both staging tables, with one batch in memory at a time."""
     batches: dict[RecordTable, list[Sequence[object]]] = {PLACES: [], ROUTES: []}
-    skipped_records = []
+    result = StagingResult()
     for table in batches:
         create_staging_table(connection, table)
 
     for record in records:
         if isinstance(record, SkippedRecord):
-            skipped_records.append(record)
+            result.skipped_records.append(record)
+            continue
+        if isinstance(record, SourceNotice):
+            result.notices.append(record)
             continue
         if isinstance(record, PlaceRecord):
             table, row = PLACES, encode_place(record)
         else:
             table, row = ROUTES, encode_route(record)
+        result.record_counts[table] += 1
         batch = batches[table]
         batch.append(row)
         if len(batch) == table.batch_size:
@@ -107,4 +119,4 @@ def stage_records(connection: Connection, records: Iterable[SourceRecord]) -> li
     for table, batch in batches.items():
         copy_rows(connection, table.staging_name, table.columns, batch)
         connection.execute(text(f"ANALYZE {table.staging_name} (source_id)"))
-    return skipped_records
+    return result

@@ -1,14 +1,18 @@
 """Stores lakes and sea, and flags the places within 200 m of them."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
+from pathlib import Path
 
 import shapely
+from rich.progress import Progress
 from sqlalchemy import Connection, Engine, text
 
 from tuvalle.geometry import FINLAND_SRID, encode_geometry
-from tuvalle.importers.errors import ImportFailedError
-from tuvalle.importers.records import ProviderRecord
+from tuvalle.importers.errors import ImportFailedError, InvalidRecordError
+from tuvalle.importers.files.layers import ReadOptions, read_vector_layers
+from tuvalle.importers.finland import FINLAND_OUTLINE, build_outside_error
+from tuvalle.importers.records import ProviderRecord, SkippedRecord
 from tuvalle.importers.staging import copy_rows
 from tuvalle.importers.synchronization import MAX_RETIRED_SHARE
 from tuvalle.importers.transaction import begin_import
@@ -23,6 +27,24 @@ class WaterSummary:
     added_piece_count: int
     removed_piece_count: int
     changed_place_count: int
+
+
+def read_water_polygons(
+    path: Path, options: ReadOptions, progress: Progress, skipped_records: list[SkippedRecord]
+) -> Iterator[shapely.Geometry]:
+    """Yield the file's polygons, and append its other rows to `skipped_records`."""
+    for layer in read_vector_layers(path, options):
+        for row in progress.track(layer.rows, layer.row_count, description="Reading water"):
+            error = None
+            if row.geometry is None or row.geometry.area == 0:
+                error = InvalidRecordError("geometry", "is not a polygon")
+            elif not FINLAND_OUTLINE.intersects(row.geometry.envelope):
+                lon, lat = shapely.get_coordinates(row.geometry)[0]
+                error = build_outside_error("geometry", lat, lon)
+            if error:
+                skipped_records.append(SkippedRecord(row.location, str(error)))
+            else:
+                yield row.geometry
 
 
 def import_water(
@@ -57,7 +79,7 @@ def stage_water(connection: Connection, polygons: Iterable[shapely.Geometry]) ->
     copy_rows(connection, "staged_water", ["polygon"], rows)
     polygon_count: int = connection.scalars(text("SELECT count(*) FROM staged_water")).one()
     if polygon_count == 0:
-        raise ImportFailedError("the source has no polygons")
+        raise ImportFailedError("the source has no polygon in Finland; check its coordinate system (--crs)")
     connection.execute(
         text(f"""
             CREATE TEMPORARY TABLE staged_pieces ON COMMIT DROP AS
