@@ -27,7 +27,9 @@ OTHER_WORDS = {
 SHELTER_PATTERN = re.compile(
     "|".join(rf"(?P<{category}>{words})\b" for category, words in SHELTER_WORDS.items())
 )
-OTHER_PATTERNS = {category: re.compile(rf"(?:{words})\b") for category, words in OTHER_WORDS.items()}
+OTHER_PATTERNS = {
+    category: re.compile(rf"(?:{words})\b") for category, words in OTHER_WORDS.items()
+}
 
 BUILDING = r"(?:laavu|kota|kammi|tupa|kämppä|maja|mökki|pirtti|lato|katos|stuga|kåta)"
 RESERVATION_PREFIX = r"(?:varaus|vuokra|tilaus|varattava |vuokrattava |hyres|reserverings)"

@@ -55,7 +55,7 @@ class Downloader:
 
     def fetch_json(self, url: str, parameters: Mapping[str, str | int] | None = None) -> Any:
         try:
-            address = httpx.URL(url).copy_merge_params(parameters)
+            address = httpx.URL(url).copy_merge_params(parameters or {})
         except httpx.InvalidURL as error:
             raise ImportFailedError(f"invalid address {url!r}: {error}") from error
         try:

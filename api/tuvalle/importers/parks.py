@@ -89,7 +89,9 @@ def read_saved_parks(paths: Iterable[Path], is_complete: bool) -> Iterator[Sourc
     file_paths = []
     for path in paths:
         if path.is_dir():
-            file_paths += sorted(p for p in path.iterdir() if p.suffix.lower() in DIRECTORY_SUFFIXES)
+            file_paths += sorted(
+                p for p in path.iterdir() if p.suffix.lower() in DIRECTORY_SUFFIXES
+            )
         else:
             file_paths.append(path)
     yield from read_parks(file_paths)

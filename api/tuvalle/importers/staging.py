@@ -11,7 +11,13 @@ import psycopg
 from sqlalchemy import Connection, text
 
 from tuvalle.geometry import encode_geometry
-from tuvalle.importers.records import PlaceRecord, RouteRecord, SkippedRecord, SourceNotice, SourceRecord
+from tuvalle.importers.records import (
+    PlaceRecord,
+    RouteRecord,
+    SkippedRecord,
+    SourceNotice,
+    SourceRecord,
+)
 from tuvalle.routes.measurement import RouteMeasurement, measure_route
 
 

@@ -79,7 +79,9 @@ def stage_water(connection: Connection, polygons: Iterable[shapely.Geometry]) ->
     copy_rows(connection, "staged_water", ["polygon"], rows)
     polygon_count: int = connection.scalars(text("SELECT count(*) FROM staged_water")).one()
     if polygon_count == 0:
-        raise ImportFailedError("the source has no polygon in Finland; check its coordinate system (--crs)")
+        raise ImportFailedError(
+            "the source has no polygon in Finland; check its coordinate system (--crs)"
+        )
     connection.execute(
         text(f"""
             CREATE TEMPORARY TABLE staged_pieces ON COMMIT DROP AS

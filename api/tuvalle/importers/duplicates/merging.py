@@ -20,9 +20,11 @@ MATCH_FINDERS = {PLACES: find_place_matches, ROUTES: find_route_matches}
 PREFERENCE_ORDER = {
     PLACES: """
         (temporarily_closed OR access_type IN ('day_use', 'reservation')) IS TRUE DESC,
-        outline IS NOT NULL DESC, id
+        outline IS NOT NULL DESC,
+        num_nonnulls(firewood, overnight, keys_info, cost_info, description) > 0 DESC,
+        id
     """,
-    ROUTES: "temporarily_closed DESC, id",
+    ROUTES: "temporarily_closed DESC, elevation_profile IS NOT NULL DESC, id",
 }
 
 
@@ -122,8 +124,10 @@ def save_targets(connection: Connection, table: RecordTable, target_ids: dict[in
         UPDATE {table.name} AS stored SET merged_into_id = link.target_id
         FROM (
             SELECT id, target_id
-            FROM unnest(CAST(:ids AS integer[]), CAST(:target_ids AS integer[])) AS new (id, target_id)
-            FULL JOIN (SELECT id FROM {table.name} WHERE merged_into_id IS NOT NULL) AS old USING (id)
+            FROM unnest(CAST(:ids AS integer[]), CAST(:target_ids AS integer[]))
+                AS new_link (id, target_id)
+            FULL JOIN (SELECT id FROM {table.name} WHERE merged_into_id IS NOT NULL)
+                AS old_link USING (id)
         ) AS link
         WHERE stored.id = link.id AND stored.merged_into_id IS DISTINCT FROM link.target_id
             AND stored.retired_at IS NULL AND 'merged_into_id' <> ALL (stored.corrected_columns)

@@ -50,7 +50,9 @@ def find_route_matches(connection: Connection) -> Iterator[Match]:
         # A ski track and a hiking trail may share one line.
         if first.type != second.type:
             continue
-        lines = connection.scalars(select(Route.geometry).where(Route.id.in_([first.id, second.id])))
+        lines = connection.scalars(
+            select(Route.geometry).where(Route.id.in_([first.id, second.id]))
+        )
         if measure_shared_share(*lines) >= MIN_SHARED_SHARE:
             has_different_names = first.name.casefold() != second.name.casefold()
             yield Match(has_different_names, distance_m, first.id, second.id)

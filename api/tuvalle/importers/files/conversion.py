@@ -96,7 +96,9 @@ class RowConverter:
         name = self.fields.read_required(row, "name", parse_name)
         # A GPX waypoint has a type and no category.
         is_typed = self.fields.has_field("type") and not self.fields.has_field("category")
-        category = self.fields.read_required(row, "type" if is_typed else "category", parse_category)
+        category = self.fields.read_required(
+            row, "type" if is_typed else "category", parse_category
+        )
         access_type = read(row, "access_type", parse_access_type)
         place = PlaceRecord(
             source_id=source_id,
@@ -158,7 +160,7 @@ def read_point(point: shapely.Point) -> Position:
 
 
 def measure_segment_length_m(segment: RouteRecord) -> float:
-    return sum(shapely.LineString(project_to_metres(part)).length for part in segment.parts)
+    return sum(float(shapely.LineString(project_to_metres(part)).length) for part in segment.parts)
 
 
 def join_segments(segments: Sequence[RouteRecord]) -> RouteRecord:

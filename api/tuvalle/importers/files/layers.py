@@ -64,8 +64,8 @@ def translate_gdal_errors(path: Path) -> Iterator[None]:
 
 def build_encoding_error(location: str, column_name: str, encoding: str) -> ImportFailedError:
     return ImportFailedError(
-        f"{location}, field {column_name!a}: the text is not valid in encoding {encoding}. Save the "
-        "file as UTF-8, or name its encoding, e.g. --encoding windows-1252 or --encoding utf-16"
+        f"{location}, field {column_name!a}: the text is not valid in encoding {encoding}. Save "
+        "the file as UTF-8, or name its encoding, e.g. --encoding windows-1252 or --encoding utf-16"
     )
 
 
@@ -149,7 +149,9 @@ def read_layer(path: Path, layer_name: str | None, options: ReadOptions, prefix:
     id_name = find_feature_id_name(path, layer_name, feature_ids)
     if id_name and id_name not in map(str.lower, named_columns):
         named_columns[id_name] = feature_ids
-    value_rows = zip(geometries, *(column.tolist() for column in named_columns.values()), strict=True)
+    value_rows = zip(
+        geometries, *(column.tolist() for column in named_columns.values()), strict=True
+    )
     rows = (
         Row(f"{prefix}row {number}", [format_cell(value) for value in values], geometry)
         for number, (geometry, *values) in enumerate(value_rows, start=1)

@@ -15,7 +15,17 @@ MAX_QUOTED_LENGTH = 60
 
 YES_WORDS = {"kyllä", "k", "on", "tosi", "x", "ja", "sant", "yes", "y", "true", "1"}
 NO_WORDS = {"ei", "e", "epätosi", "nej", "falskt", "no", "n", "false", "0"}
-UNKNOWN_WORDS = {"", "eitietoa", "eitiedossa", "okänd", "okänt", "unknown", "notknown", "na", "null"}
+UNKNOWN_WORDS = {
+    "",
+    "eitietoa",
+    "eitiedossa",
+    "okänd",
+    "okänt",
+    "unknown",
+    "notknown",
+    "na",
+    "null",
+}
 
 # A decimal comma or point, with no thousands separator but the space.
 NUMBER_PATTERN = re.compile(r"[+-]?\d+(?:[.,]\d+)?(?:[eE][+-]?\d{1,2})?")
