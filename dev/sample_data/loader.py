@@ -11,8 +11,10 @@ from dev.sample_data.place_profiles import PLACE_PROFILES
 from dev.sample_data.places import Sites, generate_places, generate_sites
 from dev.sample_data.roads import add_forest_roads, generate_roads
 from dev.sample_data.routes import generate_routes
+from tuvalle.directions.models import RoadGraph
 from tuvalle.directions.projection import Points
 from tuvalle.directions.roads import RoadNetwork
+from tuvalle.directions.storage import replace_road_graph
 from tuvalle.importers.records import ProviderRecord
 from tuvalle.importers.service import import_records
 from tuvalle.importers.water import import_water
@@ -34,7 +36,11 @@ def load_sample_data(
 ) -> bool:
     """Fill an empty database and return True. A database that holds data is left as it is."""
     with engine.connect() as connection:
-        has_data = or_(exists(Place.id), exists().where(~Provider.is_sample))
+        has_data = or_(
+            exists(Place.id),
+            exists().where(~Provider.is_sample),
+            exists().where(~RoadGraph.is_sample),
+        )
         if connection.scalar(select(has_data)):
             return False
 
@@ -42,10 +48,12 @@ def load_sample_data(
     basemap = Basemap()
     routes, route_sites = generate_routes(rng, basemap, route_count)
     sites = generate_sites(rng, basemap, place_count, route_sites)
-    _network, access_points = generate_access(rng, basemap, sites)
+    network, access_points = generate_access(rng, basemap, sites)
 
     # Places come last: an interrupted load then leaves a database that the next run completes.
     import_water(engine, PROVIDER, "basemap", basemap.water_polygons)
+    with engine.begin() as connection:
+        replace_road_graph(connection, network, is_sample=True)
     places = generate_places(rng, basemap, sites, access_points)
     import_records(engine, PROVIDER, chain(places, routes))
     return True

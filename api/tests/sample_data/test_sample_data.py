@@ -1,0 +1,60 @@
+from random import Random
+
+import pytest
+from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session
+
+from dev.sample_data.loader import load_sample_data
+from dev.sample_data.names import generate_genitive_name
+from tests.support.databases import create_migrated_database
+from tests.support.records import insert_place
+from tuvalle.coordinates import Position
+from tuvalle.database import create_database_engine
+from tuvalle.directions.service import DirectionsPlanner
+from tuvalle.places.models import Place
+
+
+@pytest.fixture(scope="module")
+def sample_session():
+    with create_migrated_database() as database_url:
+        engine = create_database_engine(database_url)
+        load_sample_data(engine, place_count=3000, route_count=30)
+        with Session(engine) as session:
+            yield session
+        engine.dispose()
+
+
+def test_every_category_that_is_not_a_route_has_places(sample_session):
+    assert sample_session.scalar(select(func.count(Place.category.distinct()))) == 11
+
+
+def test_no_place_is_in_water(sample_session):
+    count_in_water = text("""
+        SELECT count(*) FROM places JOIN water_areas
+        ON ST_Intersects(geometry, ST_Transform(position::geometry, 3067))
+    """)
+
+    assert sample_session.scalar(count_in_water) == 0
+
+
+def test_roads_lead_from_the_southernmost_place_to_the_northernmost(sample_session):
+    south, *_, north = sample_session.execute(select(Place.lat, Place.lon).order_by(Place.lat))
+
+    directions = DirectionsPlanner().plan(sample_session, Position(*south), Position(*north))
+
+    assert directions.distance_m > 1_000_000
+
+
+def test_database_with_real_data_is_left_alone(engine, session):
+    insert_place(session)
+
+    assert load_sample_data(engine) is False
+    assert session.scalar(select(func.count(Place.id))) == 1
+
+
+def test_repeated_vowel_in_a_name_gets_a_hyphen():
+    random = Random(1)
+    names = {generate_genitive_name(random, northing_m=6_700_000) for _ in range(20_000)}
+
+    assert {"Haapa-ahon", "Kivimäen"} <= names
+    assert "Haapaahon" not in names

@@ -1,0 +1,88 @@
+"""Groups a drive's traversals into steps."""
+
+import math
+from dataclasses import dataclass
+from itertools import pairwise
+
+from tuvalle.directions.adjacency import Adjacency
+from tuvalle.directions.maneuvers import choose_maneuver
+from tuvalle.directions.projection import unproject_points
+from tuvalle.directions.schemas import DirectionsStep, Maneuver
+from tuvalle.directions.traversals import RoadPoint, Traversal
+
+DEPARTURE_BEARING_DISTANCE_M = 30
+
+
+@dataclass
+class Leg:
+    maneuver: Maneuver
+    traversals: list[Traversal]
+    exit_number: int | None = None
+
+
+def build_steps(
+    adjacency: Adjacency, traversals: list[Traversal], end: RoadPoint
+) -> list[DirectionsStep]:
+    steps = [build_step(leg) for leg in split_legs(adjacency, traversals)]
+    lon, lat = unproject_points(end.point.coords)[0]
+    arrival = DirectionsStep(
+        maneuver=Maneuver.ARRIVE,
+        lat=lat,
+        lon=lon,
+        bearing=traversals[-1].end_bearing % 360 if traversals else 0,
+        road_class=end.edge.road_class,
+        road_name=end.edge.name,
+        road_number=end.edge.number,
+        distance_m=0,
+        duration_s=0,
+    )
+    return [*steps, arrival]
+
+
+def split_legs(adjacency: Adjacency, traversals: list[Traversal]) -> list[Leg]:
+    legs = [Leg(Maneuver.DEPART, traversals[:1])] if traversals else []
+    passed_exit_count = 0
+    for arrival, departure in pairwise(traversals):
+        leg = legs[-1]
+        other_exits = [
+            other
+            for other in adjacency.get_exits(arrival.end_node)
+            if other.edge_id not in (arrival.edge.id, departure.edge.id)
+        ]
+        if departure.edge.is_roundabout and arrival.edge.is_roundabout:
+            passed_exit_count += bool(other_exits)
+        elif departure.edge.is_roundabout:
+            passed_exit_count = 0
+            legs.append(Leg(Maneuver.ROUNDABOUT, []))
+        elif arrival.edge.is_roundabout and leg.maneuver == Maneuver.ROUNDABOUT:
+            leg.exit_number = passed_exit_count + 1
+        elif maneuver := choose_maneuver(arrival, departure, other_exits):
+            legs.append(Leg(maneuver, []))
+        legs[-1].traversals.append(departure)
+    return legs
+
+
+def build_step(leg: Leg) -> DirectionsStep:
+    first = leg.traversals[0]
+    # A roundabout's step is about the road that leaves it.
+    main = next((item for item in leg.traversals if not item.edge.is_roundabout), first)
+    lon, lat = unproject_points(RoadPoint(first.edge, first.start_fraction).point.coords)[0]
+    return DirectionsStep(
+        maneuver=leg.maneuver,
+        lat=lat,
+        lon=lon,
+        bearing=measure_bearing(first) if leg.maneuver == Maneuver.DEPART else main.start_bearing,
+        exit_number=leg.exit_number,
+        road_class=main.edge.road_class,
+        road_name=main.edge.name,
+        road_number=main.edge.number,
+        distance_m=round(sum(traversal.length_m for traversal in leg.traversals)),
+        duration_s=round(sum(traversal.duration_s for traversal in leg.traversals)),
+    )
+
+
+def measure_bearing(traversal: Traversal) -> int:
+    """The stored bearings do not apply to a traversal that starts between two junctions."""
+    line = traversal.build_line()
+    start, ahead = line.interpolate([0, DEPARTURE_BEARING_DISTANCE_M])
+    return round(math.degrees(math.atan2(ahead.x - start.x, ahead.y - start.y))) % 360
