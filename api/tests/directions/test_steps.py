@@ -115,3 +115,11 @@ def test_motorway_is_joined_and_left_by_ramps(road_map):
     maneuvers = list_maneuvers(road_map.import_and_plan((400, -100), (9600, -100)))
 
     assert maneuvers == ["depart", "ramp_left", "merge", "ramp_right", "arrive"]
+
+
+def test_ramp_is_announced_where_the_motorway_leaves_the_extract(road_map):
+    road_map.add_road((0, 0), (1000, 0), (2000, 0), highway="motorway")
+    road_map.add_road((1000, 0), (1500, -100), highway="motorway_link", oneway="yes")
+    road_map.add_road((1500, -100), (0, -100), (0, 0))
+
+    assert list_maneuvers(road_map.import_and_plan((500, 0), (1000, -100)))[1] == "ramp_right"

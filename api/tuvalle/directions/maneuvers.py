@@ -41,6 +41,9 @@ def choose_maneuver(
             return Maneuver.LEAVE_FERRY
         if (old_class, new_class) == (RoadClass.RAMP, RoadClass.MOTORWAY):
             return Maneuver.MERGE
+        # At the edge of an extract the motorway's continuation is missing from the graph.
+        if (old_class, new_class) == (RoadClass.MOTORWAY, RoadClass.RAMP) and not other_exits:
+            return Maneuver.RAMP_RIGHT
     if new_class == RoadClass.FERRY:
         return None
     return choose_road_maneuver(arrival, departure, other_exits)
