@@ -4,7 +4,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from tests.support.databases import create_migrated_database
+from dev.databases import create_migrated_database
 from tests.support.mailer import RecordingMailer
 from tuvalle.app import create_app
 from tuvalle.database import Base, create_database_engine

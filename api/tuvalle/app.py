@@ -28,6 +28,7 @@ from tuvalle.search import router as search
 from tuvalle.settings import Settings
 from tuvalle.shares import router as shares
 from tuvalle.web import router as web
+from tuvalle.web.map_style import MapStyle, build_map_style
 
 ROUTERS: tuple[APIRouter, ...] = (
     health.router,
@@ -80,10 +81,12 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(settings: Settings, mailer: Mailer, map_style: MapStyle | None = None) -> FastAPI:
+    """`map_style` replaces Mapbox as the base map of the web map and the share viewer."""
     app = create_api()
     app.state.settings = settings
     app.state.mailer = mailer
+    app.state.map_style = map_style or build_map_style(settings.mapbox_web_token)
     app.state.engine = create_database_engine(str(settings.database_url))
     app.state.transaction_semaphore = Semaphore(POOL_SIZE)
     return app

@@ -1,0 +1,3 @@
+import { DirectionsScreen } from './DirectionsScreen';
+
+export const directionsScreens = { Directions: DirectionsScreen };

@@ -1,0 +1,3 @@
+import { FiltersScreen } from '../Filters/FiltersScreen';
+
+export const mapScreens = { Filters: FiltersScreen };

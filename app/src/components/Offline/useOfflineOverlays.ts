@@ -1,0 +1,5 @@
+import type { MapOverlay } from '../../services/mapView';
+
+export function useOfflineOverlays(): readonly MapOverlay[] {
+    return [];
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ShareLocationScreen(): ReactElement | null {
+    return null;
+}

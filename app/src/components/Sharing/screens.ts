@@ -1,0 +1,3 @@
+import { ShareLocationScreen } from './ShareLocationScreen';
+
+export const sharingScreens = { ShareLocation: ShareLocationScreen };

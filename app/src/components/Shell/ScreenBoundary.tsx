@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+/** A navigator's `screenLayout`: keeps a crash inside the screen that caused it. */
+export function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
+    return <ErrorBoundary FallbackComponent={CrashMessage}>{children}</ErrorBoundary>;
+}
+
+function CrashMessage({ resetErrorBoundary }: FallbackProps): ReactElement {
+    const navigation = useNavigation();
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            icon="alert-circle-outline"
+            title={t('crash.title')}
+            message={t('crash.message')}
+        >
+            <Button label={t('retry')} onPress={() => resetErrorBoundary()} />
+            {navigation.canGoBack() && (
+                <Button label={t('back')} variant="card" onPress={navigation.goBack} />
+            )}
+        </EmptyState>
+    );
+}

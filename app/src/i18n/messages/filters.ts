@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const filters = defineMessages({ en: {}, fi: {}, sv: {} });

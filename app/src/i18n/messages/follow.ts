@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const follow = defineMessages({ en: {}, fi: {}, sv: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const lists = defineMessages({ en: {}, fi: {}, sv: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const place = defineMessages({ en: {}, fi: {}, sv: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const route = defineMessages({ en: {}, fi: {}, sv: {} });

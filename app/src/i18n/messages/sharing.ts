@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const sharing = defineMessages({ en: {}, fi: {}, sv: {} });

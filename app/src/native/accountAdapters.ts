@@ -1,0 +1,5 @@
+import type { AccountAdapters } from '../services/account/accountServices';
+
+export function createAccountAdapters(): AccountAdapters {
+    return {};
+}

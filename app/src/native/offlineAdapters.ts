@@ -1,0 +1,5 @@
+import type { OfflineAdapters } from '../services/offline/offlineServices';
+
+export function createOfflineAdapters(): OfflineAdapters {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { TrackingAdapters } from '../services/tracking/trackingServices';
+
+export function createTrackingAdapters(): TrackingAdapters {
+    return {};
+}

@@ -1,0 +1,7 @@
+import type { Database } from './database';
+
+export type MarkerTileCache = object;
+
+export function createMarkerTileCache(_database: Database): MarkerTileCache {
+    return {};
+}

@@ -1,0 +1,1 @@
+export const CREATE_MARKER_TILES = 'SELECT 1';

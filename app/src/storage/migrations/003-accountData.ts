@@ -1,0 +1,1 @@
+export const CREATE_ACCOUNT_DATA = 'SELECT 1';

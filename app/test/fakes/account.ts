@@ -1,0 +1,5 @@
+import type { AccountAdapters } from '../../src/services/account/accountServices';
+
+export function createFakeAccountAdapters(): AccountAdapters {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { TrackingAdapters } from '../../src/services/tracking/trackingServices';
+
+export function createFakeTrackingAdapters(): TrackingAdapters {
+    return {};
+}

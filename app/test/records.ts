@@ -1,0 +1,36 @@
+import type { PlaceDetail } from '../src/api/types';
+
+export function buildPlace(overrides: Partial<PlaceDetail> = {}): PlaceDetail {
+    return {
+        id: '1',
+        sourceId: 'a-1',
+        name: 'Niittylahden laavu',
+        category: 'lean_to',
+        lat: 62.95412,
+        lon: 27.8412,
+        municipalityName: 'Kuopio',
+        isVisible: true,
+        temporarilyClosed: false,
+        accessType: null,
+        firewood: null,
+        overnight: null,
+        free: null,
+        wheelchair: null,
+        dogsAllowed: null,
+        lit: null,
+        nearWater: null,
+        accessLat: null,
+        accessLon: null,
+        keysInfo: null,
+        costInfo: null,
+        description: null,
+        ratingAvg: null,
+        ratingCount: 0,
+        source: 'registry',
+        providerName: 'test',
+        credit: 'Test registry',
+        isSample: false,
+        updatedAt: '2026-11-03T10:00:00Z',
+        ...overrides,
+    };
+}
