@@ -31,7 +31,7 @@ def build_local_map_style(basemap_url: str) -> MapStyle:
         f"base-{name}": {"type": "geojson", "data": f"{basemap_url}/{name}.geojson"}
         for name in ("land", "lakes", "towns")
     }
-    sources["base-land"]["attribution"] = "© OpenStreetMap, GeoNames"
+    sources["base-land"]["attribution"] = "© OpenStreetMap, Natural Earth, GeoNames"
     shore_width = ["interpolate", ["linear"], ["zoom"], 5, 0.2, 12, 1.2]
     shore_paint = {"line-color": SHORE_COLOR, "line-width": shore_width}
     land_paint = {"fill-color": ["case", ["get", "isFinland"], "#D8E6C8", "#EEF0E5"]}

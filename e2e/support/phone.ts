@@ -56,6 +56,14 @@ export class Phone {
         return this.page.getByText(text).filter({ visible: true });
     }
 
+    /** Drags the topmost sheet to the top of the screen. */
+    async expandSheet() {
+        await this.page.getByTestId('sheet-handle').filter({ visible: true }).last().hover();
+        await this.page.mouse.down();
+        await this.page.mouse.move(195, 10, { steps: 8 });
+        await this.page.mouse.up();
+    }
+
     async openTab(name: string) {
         await this.page.getByRole('tab', { name }).click();
     }

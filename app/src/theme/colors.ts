@@ -62,7 +62,7 @@ export const MAP_COLORS = {
     position: '#1C68D1',
     label: '#264653',
     halo: '#FFFFFF',
-    nightShade: '#0B1A22',
+    nightShade: '#052F45',
 };
 
 export const CATEGORY_COLORS: Record<Category, string> = {

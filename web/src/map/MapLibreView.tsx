@@ -22,6 +22,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addMapboxLogo } from './mapboxLogo';
 import { forwardEvents, readViewport } from './mapLibreEvents';
 import { updateOverlays } from './mapLibreOverlays';
 import { addSprites } from './mapLibreSprites';
@@ -70,6 +71,7 @@ export function MapLibreView(props: MapViewProps): ReactElement {
         map.addControl(new NavigationControl({ showZoom: false }), 'top-right');
         map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
         map.addControl(new ScaleControl({ maxWidth: 80 }), 'bottom-left');
+        addMapboxLogo(map, apiUrl);
         forwardEvents(map, () => getProps());
 
         const updateCompass = (): void => {

@@ -28,7 +28,7 @@ const LAYERS: OverlayLayer[] = [
         type: 'fill',
         paint: {
             'fill-color': MAP_COLORS.nightShade,
-            'fill-opacity': 0.45,
+            'fill-opacity': 0.42,
             'fill-antialias': false,
         },
     },

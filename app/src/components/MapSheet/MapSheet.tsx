@@ -72,7 +72,7 @@ export function MapSheet({
 function SheetHandle(): ReactElement {
     const styles = useStyles();
     return (
-        <View style={styles.handle}>
+        <View testID="sheet-handle" style={styles.handle}>
             <View style={styles.indicator} />
         </View>
     );

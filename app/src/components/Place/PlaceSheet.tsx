@@ -1,29 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import type { Category } from '../../api/types';
-import type { Position } from '../../domain/geometry';
+import { useFeatureSlots } from '../../providers/featureSlots';
+import { usePlace } from '../../providers/mapQueries';
 import { MapSheet } from '../MapSheet/MapSheet';
-import { Text } from '../ui/Text';
+import { SheetScrollView } from '../MapSheet/SheetScrollView';
+import { ShareLinkButton } from '../Record/ShareLinkButton';
+import { Button } from '../ui/Button';
+import { ErrorState } from '../ui/ErrorState';
+import { Skeleton } from '../ui/Skeleton';
+import { AccessNotices } from './AccessNotices';
+import { AttributeTiles } from './AttributeTiles';
+import { PlaceFacts } from './PlaceFacts';
+import { PlaceFooter } from './PlaceFooter';
+import { PlaceHeader } from './PlaceHeader';
+import type { PlacePreview } from './placePreview';
+
+export type { PlacePreview };
 
 /** The height at which the sheet opens. */
-export const PLACE_SHEET_HEIGHT = 400;
-
-/** What a marker knows before the details have loaded. */
-export interface PlacePreview extends Position {
-    category: Category;
-    name?: string;
-}
+export const PLACE_SHEET_HEIGHT = 372;
 
 interface PlaceSheetProps {
     placeId: string;
     preview?: PlacePreview;
-    onClose: () => void;
+    /** Omit it where the sheet is the screen's whole content. */
+    onClose?: () => void;
+    bottomInset?: number;
 }
 
-export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactElement {
+export function PlaceSheet({
+    placeId,
+    preview,
+    onClose,
+    bottomInset,
+}: PlaceSheetProps): ReactElement {
+    const { t } = useTranslation('place');
+    const navigation = useNavigation();
+    const { PlaceActions, PlaceSections } = useFeatureSlots();
+    const { data: place, error, refetch } = usePlace(placeId);
+    const known: PlacePreview | undefined = place ?? preview;
+
     return (
         <MapSheet snapPoints={[PLACE_SHEET_HEIGHT, '100%']} onClose={onClose}>
-            <Text>{placeId}</Text>
+            <SheetScrollView key={placeId} bottomInset={bottomInset}>
+                {known && (
+                    <>
+                        <PlaceHeader place={known} onClose={onClose} />
+                        <AccessNotices place={known} />
+                        <View style={styles.actions}>
+                            <Button
+                                label={t('directions')}
+                                icon="directions"
+                                style={styles.mainAction}
+                                onPress={() => navigation.navigate('Directions', { placeId })}
+                            />
+                            <PlaceActions placeId={place?.id ?? placeId} />
+                            <ShareLinkButton path={`/p/${placeId}`} />
+                        </View>
+                        {known.firewood !== undefined && <AttributeTiles place={known} />}
+                        <PlaceFacts place={known} />
+                    </>
+                )}
+                {place && <PlaceSections place={place} />}
+                {place && <PlaceFooter place={place} />}
+                {!place &&
+                    (error ? (
+                        <ErrorState error={error} onRetry={refetch} />
+                    ) : (
+                        <Skeleton rowCount={4} rowHeight={56} />
+                    ))}
+            </SheetScrollView>
         </MapSheet>
     );
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    mainAction: { flex: 1, paddingHorizontal: 8 },
+});

@@ -10,7 +10,7 @@ export function SourceLine({ record }: { record: PlaceDetail | RouteDetail }): R
     const { formatDate } = useFormatters();
     const source = record.isSample
         ? t('sampleData')
-        : (record.credit ?? t(`source.${record.source}`));
+        : (record.credit ?? `${record.providerName} (${t(`source.${record.source}`)})`);
     return (
         <Text variant="caption" color="secondaryText">
             {t('sourceLine', { source, date: formatDate(record.updatedAt) })}

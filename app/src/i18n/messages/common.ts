@@ -68,7 +68,7 @@ export const common = defineMessages({
         category: {
             lean_to: 'Lean-to',
             kota: 'Kota',
-            wilderness_hut: 'Wilderness hut',
+            wilderness_hut: 'Hut',
             sauna: 'Sauna',
             campfire: 'Campfire site',
             ski_track: 'Ski track',
@@ -296,7 +296,7 @@ export const common = defineMessages({
         category: {
             lean_to: 'Vindskydd',
             kota: 'Kåta',
-            wilderness_hut: 'Ödestuga',
+            wilderness_hut: 'Stuga',
             sauna: 'Bastu',
             campfire: 'Eldplats',
             ski_track: 'Skidspår',
