@@ -9,12 +9,20 @@ import type {
     RouteSummary,
 } from '../../api/types';
 
-/** The one source of places and routes for screens, online and offline. */
-export interface MapRepository {
+/** What both the API and the phone's offline areas can answer. */
+export interface MapSource {
     getPlace(id: string, signal?: AbortSignal): Promise<PlaceDetail>;
     getRoute(id: string, signal?: AbortSignal): Promise<RouteDetail>;
     listPlaces(query: PlaceQuery, signal?: AbortSignal): Promise<Page<PlaceSummary>>;
     listRoutes(query: RouteQuery, signal?: AbortSignal): Promise<Page<RouteSummary>>;
+}
+
+export type SourceRead<Data> = (source: MapSource) => Promise<Data>;
+
+/** The one source of places and routes for screens, online and offline. */
+export interface MapRepository extends MapSource {
+    /** Runs `read` on stored data alone. Resolves to undefined when that finds no record. */
+    readStored<Data>(read: SourceRead<Data>): Promise<Data | undefined>;
 }
 
 export function createOnlineRepository(api: ApiClient): MapRepository {
@@ -25,5 +33,6 @@ export function createOnlineRepository(api: ApiClient): MapRepository {
             readData(api.GET('/routes/{id}', { params: { path: { id } }, signal })),
         listPlaces: (query, signal) => readData(api.GET('/places', { params: { query }, signal })),
         listRoutes: (query, signal) => readData(api.GET('/routes', { params: { query }, signal })),
+        readStored: async () => undefined,
     };
 }
