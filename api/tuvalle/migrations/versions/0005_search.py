@@ -1,8 +1,37 @@
 """Place names and keyword search."""
 
+from alembic import op
+
 revision = "0005"
 down_revision = "0004"
 
 
 def upgrade() -> None:
-    pass
+    op.execute("""
+        CREATE EXTENSION IF NOT EXISTS pg_trgm;
+        CREATE EXTENSION IF NOT EXISTS unaccent;
+
+        CREATE TABLE locations (
+            id integer PRIMARY KEY,
+            kind varchar(32) NOT NULL,
+            name text NOT NULL,
+            swedish_name text,
+            municipality_name text,
+            region_code integer,
+            lat double precision NOT NULL,
+            lon double precision NOT NULL,
+            rank integer NOT NULL
+        );
+
+        -- The C collation makes a prefix a contiguous index range.
+        CREATE TABLE location_spellings (
+            spelling text COLLATE "C" NOT NULL,
+            location_id integer NOT NULL,
+            stem text COLLATE "C" NOT NULL,
+            PRIMARY KEY (spelling, location_id)
+        );
+        CREATE INDEX location_spellings_stem_index ON location_spellings (stem)
+            INCLUDE (spelling, location_id);
+        CREATE INDEX location_spellings_bundled_index ON location_spellings (spelling)
+            WHERE location_id < 0;
+    """)
