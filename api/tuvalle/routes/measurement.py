@@ -6,9 +6,11 @@ from dataclasses import dataclass
 import numpy as np
 import shapely
 from numpy.typing import NDArray
-from pyproj import Geod
 
+from tuvalle.routes.assembly import assemble_lines
+from tuvalle.routes.elevation import measure_elevation
 from tuvalle.routes.enums import Topology
+from tuvalle.routes.polyline import Polyline
 
 
 @dataclass(frozen=True)
@@ -27,14 +29,18 @@ class RouteMeasurement:
 
 def measure_route(parts: Sequence[NDArray[np.float64]]) -> RouteMeasurement:
     """Each part has rows of longitude, latitude and elevation; an unknown elevation is NaN."""
-    geometry = shapely.MultiLineString([part[:, :2] for part in parts])
+    lines, topology = assemble_lines([Polyline(part) for part in parts])
+    elevation = measure_elevation(lines)
+    start_lon, start_lat = lines[0].vertices[0, :2].tolist()
     return RouteMeasurement(
-        geometry=geometry,
-        topology=Topology.LINE if len(parts) == 1 else Topology.SECTIONS,
-        lat=float(parts[0][0, 1]),
-        lon=float(parts[0][0, 0]),
-        length_m=round(Geod(ellps="WGS84").geometry_length(geometry)),
-        ascent_m=None,
-        descent_m=None,
-        elevation_profile=None,
+        geometry=shapely.multilinestrings(
+            [shapely.linestrings(line.vertices[:, :2]) for line in lines]
+        ),
+        topology=topology,
+        lat=start_lat,
+        lon=start_lon,
+        length_m=round(sum(line.length_m for line in lines)),
+        ascent_m=elevation.ascent_m if elevation else None,
+        descent_m=elevation.descent_m if elevation else None,
+        elevation_profile=elevation.profile if elevation else None,
     )

@@ -27,11 +27,14 @@ class RouteGeometry(ApiModel):
 
 
 class RoutePlace(PlaceSummary):
-    distance_along_m: int
+    distance_along_m: int = Field(description="At the first pass; gaps are not counted.")
+    distance_from_route_m: int
 
 
 class RouteDetail(RouteSummary, RecordProvenance):
     description: str | None
     geometry: RouteGeometry
-    elevation_profile: list[list[float]] | None
+    elevation_profile: list[list[float]] | None = Field(
+        description="Pairs of distance along the route and elevation, in metres."
+    )
     places: list[RoutePlace]

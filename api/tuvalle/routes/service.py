@@ -1,13 +1,19 @@
 from collections.abc import Sequence
 
-from sqlalchemy import true
+import shapely
+from sqlalchemy import select, true
 from sqlalchemy.orm import Session
 
 from tuvalle.places.listing import find_record_ids, load_records
 from tuvalle.places.schemas import RecordProvenance
 from tuvalle.routes.models import Route
-from tuvalle.routes.schemas import RouteDetail, RouteQuery, RouteSummary
+from tuvalle.routes.nearby_places import find_places_along
+from tuvalle.routes.polyline import Polyline
+from tuvalle.routes.schemas import RouteDetail, RouteGeometry, RouteQuery, RouteSummary
 from tuvalle.schemas import Page
+
+# About 10 cm.
+COORDINATE_DECIMALS = 6
 
 
 def find_routes(session: Session, query: RouteQuery) -> Page[RouteSummary]:
@@ -21,15 +27,30 @@ def find_routes(session: Session, query: RouteQuery) -> Page[RouteSummary]:
 
 
 def serialize_route_details(session: Session, routes: Sequence[Route]) -> list[RouteDetail]:
-    """`routes` must have their `provider` loaded."""
+    """`routes` must have their `provider` loaded. The query count does not depend on them."""
+    rows = session.execute(
+        select(Route.id, Route.geometry, Route.elevation_profile).where(
+            Route.id.in_([route.id for route in routes])
+        )
+    ).all()
+    profiles = {row.id: row.elevation_profile for row in rows}
+    lines = {
+        row.id: [Polyline(shapely.get_coordinates(line)) for line in row.geometry.geoms]
+        for row in rows
+    }
+    places = find_places_along(session, lines)
     return [
         RouteDetail(
             **RouteSummary.model_validate(route).model_dump(),
             **RecordProvenance.model_validate(route).model_dump(),
             description=route.description,
-            geometry=route.geometry.__geo_interface__,
-            elevation_profile=route.elevation_profile,
-            places=[],
+            geometry=RouteGeometry(
+                coordinates=[
+                    line.vertices.round(COORDINATE_DECIMALS).tolist() for line in lines[route.id]
+                ]
+            ),
+            elevation_profile=profiles[route.id],
+            places=places.get(route.id, []),
         )
         for route in routes
     ]

@@ -1,0 +1,99 @@
+"""The places along routes. They are found on each read, so they are never out of date."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+
+import numpy as np
+from sqlalchemy import func, select, true
+from sqlalchemy.orm import Session
+
+from tuvalle.directions.projection import project_points
+from tuvalle.places.enums import Category
+from tuvalle.places.models import Place
+from tuvalle.places.schemas import PlaceSummary
+from tuvalle.places.service import serialize_places
+from tuvalle.routes.models import Route
+from tuvalle.routes.polyline import Polyline
+from tuvalle.routes.schemas import RoutePlace
+from tuvalle.routes.segments import SegmentIndex, SegmentMatches
+
+CORRIDOR_RADIUS_M = 200
+# The database selects candidates on a sphere; the exact distance is measured afterwards.
+CANDIDATE_RADIUS_M = 220
+# Small pieces have small bounding boxes, so a long route does not scan half of the country.
+MAX_PIECE_VERTEX_COUNT = 64
+# An earlier pass of the route is preferred unless a later one is nearer by more than this.
+PASS_TOLERANCE_M = 30
+
+LISTED_CATEGORIES = (
+    Category.LEAN_TO,
+    Category.KOTA,
+    Category.WILDERNESS_HUT,
+    Category.SAUNA,
+    Category.CAMPFIRE,
+    Category.PARKING,
+)
+
+
+def find_places_along(
+    session: Session, lines_by_route_id: Mapping[int, Sequence[Polyline]]
+) -> dict[int, list[RoutePlace]]:
+    """Return each route's places in order of distance along it. A route may have no entry."""
+    candidates = find_candidates(session, lines_by_route_id.keys())
+    return {
+        route_id: locate_places(lines_by_route_id[route_id], places)
+        for route_id, places in candidates.items()
+    }
+
+
+def find_candidates(session: Session, route_ids: Collection[int]) -> dict[int, list[PlaceSummary]]:
+    piece = func.ST_Subdivide(Route.geometry, MAX_PIECE_VERTEX_COUNT).table_valued("shape")
+    pieces = piece.render_derived().lateral()
+    is_near = func.ST_DWithin(
+        Place.position, func.geography(pieces.c.shape), CANDIDATE_RADIUS_M, False
+    )
+    pairs = (
+        select(Route.id.label("route_id"), Place.id.label("place_id"))
+        .select_from(Route)
+        .join(pieces, true())
+        .join(Place, is_near)
+        .where(Route.id.in_(route_ids), Place.is_visible, Place.category.in_(LISTED_CATEGORIES))
+        .distinct()
+        .subquery()
+    )
+    rows = session.execute(
+        select(pairs.c.route_id, Place).join(Place, Place.id == pairs.c.place_id).order_by(Place.id)
+    ).all()
+    summaries = serialize_places(session, [place for _, place in rows], PlaceSummary)
+    candidates = defaultdict(list)
+    for (route_id, _), summary in zip(rows, summaries, strict=True):
+        candidates[route_id].append(summary)
+    return candidates
+
+
+def locate_places(lines: Sequence[Polyline], places: Sequence[PlaceSummary]) -> list[RoutePlace]:
+    points = project_points([(place.lon, place.lat) for place in places])
+    matches = SegmentIndex(lines).find_matches(points, CORRIDOR_RADIUS_M)
+    boundaries = np.searchsorted(matches.point_indexes, np.arange(len(places) + 1))
+    located = [
+        RoutePlace(
+            **place.model_dump(),
+            distance_along_m=round(locate_first_pass(matches, slice(start, end))),
+            distance_from_route_m=round(matches.offsets_m[start:end].min()),
+        )
+        for place, start, end in zip(places, boundaries[:-1], boundaries[1:], strict=True)
+        if end > start
+    ]
+    return sorted(located, key=lambda place: place.distance_along_m)
+
+
+def locate_first_pass(matches: SegmentMatches, rows: slice) -> float:
+    """Return the distance along the route at which it first passes the point of `rows`.
+
+    The car park of a loop is at 0 km, also when the loop's end is a few metres nearer to it.
+    """
+    offsets_m = matches.offsets_m[rows]
+    close_rows = np.flatnonzero(offsets_m <= offsets_m.min() + PASS_TOLERANCE_M)
+    close_segments = matches.segment_indexes[rows][close_rows]
+    first_pass = close_rows[close_segments - close_segments[0] == np.arange(len(close_rows))]
+    return float(matches.distances_along_m[rows][first_pass[offsets_m[first_pass].argmin()]])
