@@ -15,6 +15,7 @@ from tuvalle.importers.download import Downloader, create_http_client
 from tuvalle.importers.files.layers import ReadOptions
 from tuvalle.importers.files.mapping import FieldMapping, load_mapping
 from tuvalle.importers.files.source import FileSource
+from tuvalle.importers.lipas import source as lipas
 from tuvalle.importers.records import ProviderRecord, SkippedRecord, SourceRecord
 from tuvalle.importers.service import import_records
 from tuvalle.importers.water import import_water, read_water_polygons
@@ -104,6 +105,18 @@ def run_import_file(
     file_source = FileSource(path, field_mapping, ReadOptions(crs, encoding))
     provider_record = ProviderRecord(provider, source, credit)
     run_record_import(provider_record, file_source.read_records, dry_run, allow_mass_retirement)
+
+
+@cli.command("lipas")
+def run_import_lipas(
+    base_url: Annotated[str, typer.Option(help="The address of API v2.")] = lipas.DEFAULT_BASE_URL,
+    dry_run: DryRun = False,
+    allow_mass_retirement: AllowMassRetirement = False,
+) -> None:
+    """Import places and routes from LIPAS, the national registry."""
+    with create_http_client() as client:
+        registry = lipas.LipasSource(Downloader(client), base_url)
+        run_record_import(lipas.PROVIDER, registry.read_records, dry_run, allow_mass_retirement)
 
 
 @cli.command("parks")

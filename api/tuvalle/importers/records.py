@@ -10,6 +10,9 @@ from numpy.typing import NDArray
 from tuvalle.places.enums import AccessType, Category, Source
 from tuvalle.routes.enums import RouteType
 
+# The id "123/a" belongs to a part of the record "123", such as a sub-route.
+CHILD_ID_SEPARATOR = "/"
+
 
 @dataclass(frozen=True)
 class ProviderRecord:
@@ -63,7 +66,8 @@ class SkippedRecord:
     # Where the maintainer finds it in the source, such as "row 12".
     location: str
     reason: str
-    # Set for a record that is still in its source but unreadable: its stored version is kept.
+    # Set for a record that is still in its source but unreadable: its stored version is kept,
+    # and so are its parts.
     retained_source_id: str | None = None
 
 

@@ -9,6 +9,7 @@ from collections.abc import Sequence
 from sqlalchemy import Connection, text
 
 from tuvalle.importers.errors import ImportFailedError
+from tuvalle.importers.records import CHILD_ID_SEPARATOR
 from tuvalle.importers.staging import RecordTable
 
 MAX_RETIRED_SHARE = 0.2
@@ -66,13 +67,15 @@ def retire_absent_records(
 ) -> list[str]:
     """Return the category or type of each record that was retired."""
     statement = text(f"""
+        WITH retained AS (SELECT unnest(CAST(:retained_source_ids AS text[])) AS id)
         UPDATE {table.name} AS stored SET retired_at = now()
         WHERE provider_name = :provider_name AND retired_at IS NULL
             AND 'retired_at' <> ALL (corrected_columns)
             AND NOT EXISTS (
                 SELECT FROM {table.staging_name} WHERE source_id = stored.source_id
             )
-            AND source_id NOT IN (SELECT unnest(CAST(:retained_source_ids AS text[])))
+            AND source_id NOT IN (SELECT id FROM retained)
+            AND split_part(source_id, '{CHILD_ID_SEPARATOR}', 1) NOT IN (SELECT id FROM retained)
         RETURNING {table.kind_column}
     """)
     parameters = {"provider_name": provider_name, "retained_source_ids": retained_source_ids}

@@ -36,7 +36,11 @@ def read_water_polygons(
     for layer in read_vector_layers(path, options):
         for row in progress.track(layer.rows, layer.row_count, description="Reading water"):
             error = None
-            if row.geometry is None or row.geometry.area == 0:
+            if (
+                row.geometry is None
+                or row.geometry.is_empty
+                or shapely.get_dimensions(row.geometry) < 2
+            ):
                 error = InvalidRecordError("geometry", "is not a polygon")
             elif not FINLAND_OUTLINE.intersects(row.geometry.envelope):
                 lon, lat = shapely.get_coordinates(row.geometry)[0]

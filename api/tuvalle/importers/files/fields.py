@@ -10,6 +10,8 @@ from tuvalle.importers.files.values import normalize_key, quote_value
 
 ValueT = TypeVar("ValueT")
 
+GEOPACKAGE_ROW_ID = "fid"
+
 
 def normalize_value(text: str) -> str:
     return " ".join(text.casefold().split())
@@ -46,7 +48,7 @@ class FieldReader:
         return [
             name
             for index, name in enumerate(self.column_names)
-            if index not in used_indexes and normalize_key(name)
+            if index not in used_indexes and normalize_key(name) not in ("", GEOPACKAGE_ROW_ID)
         ]
 
     def get_cell(self, row: Row, field: FieldName) -> str:

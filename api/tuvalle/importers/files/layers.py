@@ -17,12 +17,11 @@ from pyproj.exceptions import ProjError
 
 from tuvalle.geometry import WGS84_SRID
 from tuvalle.importers.errors import ImportFailedError
+from tuvalle.importers.files.integrity import GEOJSON_SUFFIXES, require_all_features_read
 
-# GDAL parses the whole of such a file each time that it opens it, also to list its one layer.
-SINGLE_LAYER_SUFFIXES = {".geojson", ".json"}
 # These repeat the vertices of the routes and tracks.
 GPX_VERTEX_LAYERS = {"route_points", "track_points"}
-# GPX 1.0 and 1.1 keep elevation out of the geometry unless asked.
+# Without this, GDAL leaves the elevations out of the geometry.
 GPX_OPEN_OPTIONS = {"ELE_AS_25D": "YES"}
 
 
@@ -95,7 +94,8 @@ def format_cell(value: object) -> str:
 
 def list_layer_names(path: Path) -> Sequence[str | None]:
     suffix = path.suffix.lower()
-    if suffix in SINGLE_LAYER_SUFFIXES:
+    # GDAL would parse the whole file once more, only to list its single layer.
+    if suffix in GEOJSON_SUFFIXES:
         return [None]
     with translate_gdal_errors(path):
         layers = pyogrio.list_layers(path)
@@ -139,6 +139,7 @@ def read_layer(path: Path, layer_name: str | None, options: ReadOptions, prefix:
     except UnicodeDecodeError as error:
         raise locate_invalid_utf8(path, layer_name) from error
 
+    require_all_features_read(path, len(feature_ids))
     crs = options.crs or metadata["crs"]
     if not crs:
         raise ImportFailedError(f"{path.name} declares no coordinate system; pass --crs")

@@ -10,6 +10,7 @@ from tuvalle.geometry import WGS84_SRID
 from tuvalle.importers.errors import ImportFailedError, InvalidRecordError
 from tuvalle.importers.files.conversion import RowConverter, join_segments
 from tuvalle.importers.files.fields import FieldReader
+from tuvalle.importers.files.integrity import require_supported_size
 from tuvalle.importers.files.layers import (
     Layer,
     ReadOptions,
@@ -28,7 +29,6 @@ from tuvalle.importers.records import (
     SourceRecord,
 )
 
-MAX_FILE_BYTES = 1024**3
 CSV_SUFFIXES = {".csv", ".tsv", ".txt"}
 WORKBOOK_SUFFIXES = {".xlsx", ".xlsm", ".ods"}
 # GPS programs save these without ids, so the name identifies a record that has none.
@@ -47,8 +47,7 @@ class FileSource:
         self.invalid_ids: set[str] = set()
 
     def read_records(self, progress: Progress) -> Iterator[SourceRecord]:
-        if self.path.stat().st_size > MAX_FILE_BYTES:
-            raise ImportFailedError(f"{self.path.name} exceeds 1 GB; split it between providers")
+        require_supported_size(self.path)
         transformer = create_transformer(self.options.crs or f"EPSG:{WGS84_SRID}")
         found_fields: set[FieldName] = set()
         for layer in self.read_layers():

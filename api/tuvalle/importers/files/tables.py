@@ -26,6 +26,13 @@ MAX_HEADER_ROW = 50
 MAX_CELL_LENGTH = 20_000_000
 # What the "surrogateescape" error handler makes of a byte that it cannot decode.
 UNDECODED_BYTE = re.compile("[\udc80-\udcff]")
+# Every row as text. GDAL applies the equivalent open options to the first sheet only.
+WORKBOOK_OPTIONS = {
+    "OGR_XLSX_HEADERS": "DISABLE",
+    "OGR_XLSX_FIELD_TYPES": "STRING",
+    "OGR_ODS_HEADERS": "DISABLE",
+    "OGR_ODS_FIELD_TYPES": "STRING",
+}
 
 TableRows = Sequence[Sequence[str]]
 
@@ -58,10 +65,10 @@ def build_layer(table_rows: TableRows, header_index: int, prefix: str = "") -> L
 def read_workbook_layers(path: Path, mapping: FieldMapping) -> Iterator[Layer]:
     """Yield each sheet that has a header. The others hold instructions or lists of choices."""
     sheets = {}
-    open_options = {"HEADERS": "DISABLE", "FIELD_TYPES": "STRING"}
+    pyogrio.set_gdal_config_options(WORKBOOK_OPTIONS)
     with translate_gdal_errors(path):
         for name, _ in pyogrio.list_layers(path):
-            *_, columns = pyogrio.raw.read(path, layer=name, **open_options)
+            *_, columns = pyogrio.raw.read(path, layer=name)
             rows = [[format_cell(cell) for cell in row] for row in zip(*columns, strict=True)]
             if (header_index := find_header_index(rows, mapping)) is not None:
                 sheets[name] = rows, header_index

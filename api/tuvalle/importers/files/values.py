@@ -15,28 +15,18 @@ MAX_QUOTED_LENGTH = 60
 
 YES_WORDS = {"kyllä", "k", "on", "tosi", "x", "ja", "sant", "yes", "y", "true", "1"}
 NO_WORDS = {"ei", "e", "epätosi", "nej", "falskt", "no", "n", "false", "0"}
-UNKNOWN_WORDS = {
-    "",
-    "eitietoa",
-    "eitiedossa",
-    "okänd",
-    "okänt",
-    "unknown",
-    "notknown",
-    "na",
-    "null",
-}
+UNKNOWN_WORDS = {"?", "-", "–", "n/a", "null", "ei tietoa", "ei tiedossa", "okänd", "unknown"}
 
 # A decimal comma or point, with no thousands separator but the space.
 NUMBER_PATTERN = re.compile(r"[+-]?\d+(?:[.,]\d+)?(?:[eE][+-]?\d{1,2})?")
-# A NUL byte, the replacement character, or Nordic letters in UTF-8 that were read as Latin-1.
-GARBLED_TEXT_PATTERN = re.compile("[\0\ufffd]|Ã[¤¶¥„–…\x84\x85\x96]")
+# A control or replacement character, or Nordic letters in UTF-8 that were read as Latin-1.
+GARBLED_TEXT_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ufffd]|Ã[¤¶¥„–…\x84\x85\x96]")
 
 
 @lru_cache(maxsize=4096)
 def normalize_key(text: str) -> str:
     """Make "Dogs allowed", "dogsAllowed" and "DOGS_ALLOWED" equal."""
-    return re.sub(r"[\W_]", "", unicodedata.normalize("NFC", text).casefold())
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text).casefold())
 
 
 def quote_value(text: str) -> str:
@@ -56,7 +46,7 @@ def parse_name(text: str) -> str:
 
 
 def parse_boolean(text: str) -> bool | None:
-    word = normalize_key(text) or text.strip("-–?")
+    word = " ".join(unicodedata.normalize("NFKC", text).casefold().split()).removesuffix(".")
     if word in UNKNOWN_WORDS:
         return None
     if word not in YES_WORDS and word not in NO_WORDS:
