@@ -1,12 +1,137 @@
+import { z } from 'zod';
+
+import { readData } from '../../api/client';
+import { ApiError } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { EMPTY_FILTERS } from '../../domain/filters';
+import type { Bounds } from '../../domain/geometry';
+import { countMatches, findMatches, type MarkerCounts } from '../../domain/markers/selection';
+import {
+    getTileBox,
+    type Marker,
+    type MarkerTile,
+    type TileReference,
+} from '../../domain/markers/tile';
+import { overlapsBox, toWorldBox } from '../../domain/markers/worldUnits';
+import { readJson, writeJson } from '../../storage/keyValues';
 import type { MarkerTileCache } from '../../storage/markerTiles';
 import type { CoreServices } from '../coreServices';
+import { createObservable, type Observable } from '../observable';
+import { createTileStore } from './tileStore';
 
-export type MarkerService = object;
+export type Dataset = Schemas['Dataset'];
+
+const DATASET_KEY = 'dataset';
+const datasetSchema: z.ZodType<Dataset> = z.object({
+    version: z.string(),
+    isSample: z.boolean(),
+    providers: z.array(
+        z.object({
+            name: z.string(),
+            source: z.enum(['registry', 'parks', 'municipality', 'owner']),
+            credit: z.string().nullable(),
+            importedAt: z.string(),
+        }),
+    ),
+    tiles: z.array(z.object({ x: z.number(), y: z.number(), hash: z.string() })),
+});
+
+export interface MarkerService {
+    /** The last dataset received, also from an earlier launch. Null before the first. */
+    dataset: Observable<Dataset | null>;
+    /** Every tile on the device. An outdated one stays until its successor has arrived. */
+    tiles: Observable<readonly MarkerTile[]>;
+    refreshDataset(signal?: AbortSignal): Promise<Dataset>;
+    /** Downloads and stores the tiles of `bounds` that are missing or outdated. */
+    loadTiles(bounds: Bounds, signal?: AbortSignal): Promise<void>;
+    /** Reads the tiles on the device, with no request. */
+    countMarkers(bounds: Bounds): Promise<MarkerCounts>;
+    /** Reads the tiles on the device, with no request. */
+    findMarkers(bounds: Bounds): Promise<Marker[]>;
+}
+
+export function findTileReferences(dataset: Dataset, bounds: Bounds): TileReference[] {
+    const box = toWorldBox(bounds);
+    return dataset.tiles.filter((tile) => overlapsBox(getTileBox(tile), box));
+}
 
 /** `cache` is null in a browser, whose HTTP cache keeps the immutable tiles. */
 export function createMarkerService(
-    _core: CoreServices,
-    _cache: MarkerTileCache | null,
+    { api, keyValues }: Pick<CoreServices, 'api' | 'keyValues'>,
+    cache: MarkerTileCache | null,
 ): MarkerService {
-    return {};
+    const dataset = createObservable<Dataset | null>(null);
+    const tileStore = createTileStore(api, cache);
+    let restoration: Promise<void> | undefined;
+    let requestCount = 0;
+    let appliedRequestNumber = 0;
+
+    // Lazy, so that the background location task does not decode the tiles.
+    function restoreCache(): Promise<void> {
+        restoration ??= readJson(keyValues, DATASET_KEY, datasetSchema)
+            .then(dataset.setValue)
+            .then(tileStore.restoreTiles)
+            .catch(console.warn);
+        return restoration;
+    }
+
+    function restoreOnSubscribe<Value>({
+        getValue,
+        subscribe,
+    }: Observable<Value>): Observable<Value> {
+        return {
+            getValue,
+            subscribe: (listener) => {
+                void restoreCache();
+                return subscribe(listener);
+            },
+        };
+    }
+
+    async function refreshDataset(signal?: AbortSignal): Promise<Dataset> {
+        await restoreCache();
+        const requestNumber = ++requestCount;
+        const received = await readData(api.GET('/dataset', { signal }));
+        const isChanged = JSON.stringify(received) !== JSON.stringify(dataset.getValue());
+        if (requestNumber > appliedRequestNumber) {
+            appliedRequestNumber = requestNumber;
+            if (isChanged) {
+                dataset.setValue(received);
+                await tileStore.removeUnlistedTiles(received.tiles);
+                await writeJson(keyValues, DATASET_KEY, received);
+            }
+        }
+        return dataset.getValue() ?? received;
+    }
+
+    async function loadTiles(bounds: Bounds, signal?: AbortSignal): Promise<void> {
+        const downloadTiles = (source: Dataset): Promise<void> =>
+            tileStore.downloadTiles(findTileReferences(source, bounds), signal);
+        await restoreCache();
+        try {
+            await downloadTiles(dataset.getValue() ?? (await refreshDataset(signal)));
+        } catch (error) {
+            // The server keeps only its current tiles, so 404 means that the dataset has changed.
+            if (!(error instanceof ApiError && error.status === 404)) {
+                throw error;
+            }
+            await downloadTiles(await refreshDataset(signal));
+        }
+    }
+
+    async function readTiles(): Promise<readonly MarkerTile[]> {
+        await restoreCache();
+        return tileStore.tiles.getValue();
+    }
+
+    return {
+        dataset: restoreOnSubscribe(dataset),
+        tiles: restoreOnSubscribe(tileStore.tiles),
+        refreshDataset,
+        loadTiles,
+        countMarkers: async (bounds) =>
+            countMatches(await readTiles(), EMPTY_FILTERS, toWorldBox(bounds)),
+        findMarkers: async (bounds) =>
+            findMatches(await readTiles(), EMPTY_FILTERS, toWorldBox(bounds)),
+    };
 }

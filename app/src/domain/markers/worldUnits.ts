@@ -1,0 +1,84 @@
+/** The integer Web Mercator coordinates in which markers are stored. */
+
+import type { Bounds, Position } from '../geometry';
+import { getWorldSize, projectLat, projectLon, unprojectX, unprojectY } from '../mercator';
+
+export const WORLD_UNITS = 2 ** 24;
+
+/** `left` and `top` are inclusive; `right` and `bottom` are exclusive. */
+export interface WorldBox {
+    left: number;
+    top: number;
+    right: number;
+    bottom: number;
+}
+
+export const WHOLE_WORLD: WorldBox = { left: 0, top: 0, right: WORLD_UNITS, bottom: WORLD_UNITS };
+
+export function getUnitsPerPoint(zoom: number): number {
+    return WORLD_UNITS / getWorldSize(zoom);
+}
+
+export function toPosition(x: number, y: number): Position {
+    return { lat: unprojectY(y / WORLD_UNITS), lon: unprojectX(x / WORLD_UNITS) };
+}
+
+export function toWorldPoint({ lat, lon }: Position): { x: number; y: number } {
+    return {
+        x: Math.round(projectLon(lon) * WORLD_UNITS),
+        y: Math.round(projectLat(lat) * WORLD_UNITS),
+    };
+}
+
+export function toWorldBox([west, south, east, north]: Bounds): WorldBox {
+    const topLeft = toWorldPoint({ lat: north, lon: west });
+    const bottomRight = toWorldPoint({ lat: south, lon: east });
+    return intersectBoxes(WHOLE_WORLD, {
+        left: topLeft.x,
+        top: topLeft.y,
+        right: bottomRight.x + 1,
+        bottom: bottomRight.y + 1,
+    });
+}
+
+export function toBounds({ left, top, right, bottom }: WorldBox): Bounds {
+    const [northWest, southEast] = [toPosition(left, top), toPosition(right, bottom)];
+    return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+export function intersectBoxes(first: WorldBox, second: WorldBox): WorldBox {
+    return {
+        left: Math.max(first.left, second.left),
+        top: Math.max(first.top, second.top),
+        right: Math.min(first.right, second.right),
+        bottom: Math.min(first.bottom, second.bottom),
+    };
+}
+
+export function overlapsBox(first: WorldBox, second: WorldBox): boolean {
+    return (
+        first.left < second.right &&
+        second.left < first.right &&
+        first.top < second.bottom &&
+        second.top < first.bottom
+    );
+}
+
+export function expandBox({ left, top, right, bottom }: WorldBox, margin: number): WorldBox {
+    return {
+        left: left - margin,
+        top: top - margin,
+        right: right + margin,
+        bottom: bottom + margin,
+    };
+}
+
+/** Grows `box` to the nearest multiples of `step`. */
+export function snapBox({ left, top, right, bottom }: WorldBox, step: number): WorldBox {
+    return {
+        left: Math.floor(left / step) * step,
+        top: Math.floor(top / step) * step,
+        right: Math.ceil(right / step) * step,
+        bottom: Math.ceil(bottom / step) * step,
+    };
+}
