@@ -1,11 +1,15 @@
 import type { CoreServices } from '../coreServices';
+import type { TrackingAdapters } from './adapters';
+import { createTracker, type Tracker } from './tracker';
 
-export type TrackingAdapters = object;
+export type { TrackingAdapters };
 
-export type TrackingServices = object;
+export interface TrackingServices {
+    tracker: Tracker;
+}
 
 export function createTrackingServices(
-    _dependencies: CoreServices & TrackingAdapters,
+    dependencies: CoreServices & TrackingAdapters,
 ): TrackingServices {
-    return {};
+    return { tracker: createTracker(dependencies) };
 }
