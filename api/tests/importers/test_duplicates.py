@@ -41,6 +41,7 @@ def test_same_place_shows_once(engine, first_name, second_name, distance_m):
         ({"name": "Laavu"}, {"name": "Laavu", "north_m": 90}),
         ({}, {"name": "Koivusaaren laavu", "north_m": 30}),
         ({"name": "Kellarilammen laavu 1"}, {"name": "Kellarilammen laavu 2", "north_m": 8}),
+        ({"name": "Hirvilaavu"}, {"name": "Leijonalaavu", "north_m": 30}),
         ({"access_type": "open"}, {"access_type": "reservation", "north_m": 8}),
     ],
 )

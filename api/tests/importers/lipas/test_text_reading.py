@@ -88,6 +88,7 @@ def test_reads_overnight(text, access_type, expected):
         ("Pyörätuolilla pääsee laavulle.", True),
         ("Kohde ei ole esteetön.", False),
         ("Laavu, nuotiopaikka ja esteetön käymälä.", None),
+        ("Esteetön\npuucee", None),
         ("Laavun wc on esteetön.", None),
         ("Wc ei ole esteetön.", None),
         ("Laavu on esteetön, mutta vaatii avustajan.", None),
@@ -96,6 +97,10 @@ def test_reads_overnight(text, access_type, expected):
 )
 def test_reads_wheelchair(text, expected):
     assert attributes.read_wheelchair(split_sentences(text)) is expected
+
+
+def test_reads_wheelchair_from_the_name():
+    assert attributes.read_wheelchair([], "Kosken esteetön laavu") is True
 
 
 @pytest.mark.parametrize(

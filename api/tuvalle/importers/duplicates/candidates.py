@@ -14,7 +14,8 @@ MAX_NEIGHBOURS = 16
 class Match(NamedTuple):
     """Two records that show the same thing. Sorting puts the most certain match first."""
 
-    has_different_names: bool
+    # How many of name and category differ.
+    difference_count: int
     distance_m: float
     first_id: int
     second_id: int

@@ -22,9 +22,10 @@ PARK_DISTANCE_M = 50_000
 MIN_NAME_SIMILARITY = 85
 
 GENERIC_WORD = re.compile(
-    r"\b(?:\w*(?:laavu|kota|kammi|tupa|sauna|katos|paikka|uimaranta|kansallispuisto|vindskydd|plats"
-    r"|pysäköinti|pysäköintialue|frisbeegolfrata|kuntosali|karavaanialue)|ja|och"
-    r"|lean.to|shelter|hut|campfire|beach|parking|national|park|nationalpark)\b"
+    r"(?:autio|varaus|vuokra|päivä|puoli|tauko|tuli|tulenteko|nuotio|grilli?|keitto|uima|ulko"
+    r"|pysäköinti|parkki|kota|laavu)?(?:laavu|kota|kammi|tupa|sauna|katos|paikka|plats)\b"
+    r"|\b(?:uimaranta|kansallispuisto|pysäköinti(?:alue)?|frisbeegolfrata|ulkokuntosali|vindskydd"
+    r"|karavaanialue|nationalpark|ja|och|lean.to|shelter|hut|campfire|beach|parking)\b"
 )
 
 
@@ -69,7 +70,8 @@ def match_places(first: PlaceCandidate, second: PlaceCandidate, distance_m: floa
     else:
         is_match = distance_m <= GENERIC_NAME_DISTANCE_M
     has_different_names = not (is_identical_name or is_similar_name)
-    return Match(has_different_names, distance_m, first.id, second.id) if is_match else None
+    difference_count = has_different_names + (first.category != second.category)
+    return Match(difference_count, distance_m, first.id, second.id) if is_match else None
 
 
 def find_place_matches(connection: Connection) -> Iterator[Match]:

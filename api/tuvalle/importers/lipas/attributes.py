@@ -55,6 +55,7 @@ WHEELCHAIR_ALLOWED = compile_words(
     rf"pyörätuolilla pääsee {TO_PLACE}|{TO_PLACE} pääsee (?:myös )?pyörätuolilla",
     rf"^(?:{PLACE} )?(?:soveltuu|sopii) (?:myös )?liikunta(?:rajoitt|est)eis",
 )
+WHEELCHAIR_NAME = compile_words(rf"(?<!ei )esteetön {PLACE}$")
 WHEELCHAIR_MENTION = compile_words(r"esteet|pyörätuol|liik\w+(?:rajoit|estei)")
 # A step or a steep path anywhere in the text outweighs the word "esteetön".
 OBSTACLE = compile_words(r"kynny|porta(?:at|ita|iden)|rappu|jyrk|kivikko|juurakko")
@@ -120,9 +121,9 @@ def read_overnight(sentences: Sequence[str], access_type: AccessType | None) -> 
     return combine_verdicts(verdicts)
 
 
-def read_wheelchair(sentences: Sequence[str]) -> bool | None:
+def read_wheelchair(sentences: Sequence[str], name: str = "") -> bool | None:
     mentions = [sentence for sentence in sentences if WHEELCHAIR_MENTION.search(sentence)]
-    is_allowed = any(map(WHEELCHAIR_ALLOWED.search, mentions))
+    is_allowed = WHEELCHAIR_NAME.search(name) or any(map(WHEELCHAIR_ALLOWED.search, mentions))
     if any(map(WHEELCHAIR_REFUSED.search, mentions)):
         return None if is_allowed else False
     has_doubt = any(map(HEDGE.search, mentions)) or any(map(OBSTACLE.search, sentences))

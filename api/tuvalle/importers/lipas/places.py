@@ -111,7 +111,7 @@ def read_text_attributes(place: PlaceRecord, is_free_use: bool | None) -> None:
         )
         place.firewood = read_firewood(sentences)
         place.overnight = attributes.read_overnight(sentences, place.access_type)
-    place.wheelchair = attributes.read_wheelchair(sentences)
+    place.wheelchair = attributes.read_wheelchair(sentences, place.name)
     place.dogs_allowed = attributes.read_dogs_allowed(sentences)
     place.keys_info = attributes.read_keys_info(sentences)
     place.cost_info = attributes.read_cost_info(sentences)

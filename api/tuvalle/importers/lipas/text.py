@@ -18,8 +18,9 @@ EMPTY_CONTACT_SENTENCE = re.compile(
     r"(?:^|(?<=[.!?]) )(?:(?:lisätie|tiedustelu|yhtey)\w*:? ?)?(?:\[…\](?:[ ,/]|tai )*)+(?:\.|$)",
     re.IGNORECASE | re.MULTILINE,
 )
-# A full stop ends no sentence after the abbreviation "n." (about) or inside a number.
-SENTENCE_END = re.compile(r"(?<!\bn)(?<!\besim)[.!?](?!\d)|\n")
+# A full stop ends no sentence after the abbreviation "n." (about) or inside a number, and a
+# line break ends none after "Esteetön", which may describe the toilet on the next line.
+SENTENCE_END = re.compile(r"(?<!\bn)(?<!\besim)[.!?](?!\d)|(?<!steetön)(?<!steetön )\n")
 
 
 def remove_contact_details(text: str) -> str:
