@@ -1,0 +1,128 @@
+"""The life cycle of a location share."""
+
+import re
+import secrets
+from collections.abc import Collection, Sequence
+from datetime import UTC, datetime, timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy.orm import Session
+
+from tuvalle.accounts.models import User
+from tuvalle.errors import ApiError, NotFoundError
+from tuvalle.shares.models import LocationShare, ShareState
+from tuvalle.shares.schemas import ShareInput, SharePositionInput, ShareView
+
+TOKEN_BYTES = 16
+TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{22}")
+MAX_ACTIVE_SHARES = 10
+ENDED_SHARE_RETENTION = timedelta(days=30)
+# A reader cannot tell a token that never existed from a share that was stopped.
+UNKNOWN_SHARE_VIEW = ShareView(state=ShareState.STOPPED)
+
+
+def end_shares(session: Session, state: ShareState, *conditions: ColumnElement[bool]) -> None:
+    """Move the active shares that meet `conditions` to `state`, and erase what they held."""
+    # Locking in one order keeps the purges of several workers from deadlocking.
+    share_ids = (
+        select(LocationShare.id)
+        .where(LocationShare.state == ShareState.ACTIVE, *conditions)
+        .order_by(LocationShare.id)
+        .with_for_update()
+    )
+    session.execute(
+        update(LocationShare)
+        .where(LocationShare.id.in_(share_ids))
+        .values(
+            state=state,
+            ended_at=datetime.now(UTC),
+            label=None,
+            last_lat=None,
+            last_lon=None,
+            last_at=None,
+            accuracy_m=None,
+            battery_level=None,
+        )
+    )
+
+
+def expire_shares(session: Session, *conditions: ColumnElement[bool]) -> None:
+    is_due = LocationShare.expires_at <= datetime.now(UTC)
+    end_shares(session, ShareState.EXPIRED, is_due, *conditions)
+
+
+def purge_shares(session: Session) -> None:
+    expire_shares(session)
+    cutoff = datetime.now(UTC) - ENDED_SHARE_RETENTION
+    session.execute(delete(LocationShare).where(LocationShare.ended_at < cutoff))
+
+
+def list_active_shares(session: Session, owner_id: UUID) -> Sequence[LocationShare]:
+    is_owned = LocationShare.owner_id == owner_id
+    expire_shares(session, is_owned)
+    return session.scalars(
+        select(LocationShare)
+        .where(is_owned, LocationShare.state == ShareState.ACTIVE)
+        .order_by(LocationShare.started_at.desc())
+    ).all()
+
+
+def create_share(session: Session, owner_id: UUID, body: ShareInput) -> LocationShare:
+    # The lock makes concurrent requests of one owner count each other's shares.
+    session.execute(select(User.id).where(User.id == owner_id).with_for_update(key_share=True))
+    if len(list_active_shares(session, owner_id)) >= MAX_ACTIVE_SHARES:
+        message = f"An account can have at most {MAX_ACTIVE_SHARES} active shares"
+        raise ApiError(HTTPStatus.CONFLICT, "share_limit", message)
+    now = datetime.now(UTC)
+    share = LocationShare(
+        owner_id=owner_id,
+        token=secrets.token_urlsafe(TOKEN_BYTES),
+        label=body.label or None,
+        started_at=now,
+        expires_at=now + timedelta(hours=body.duration_hours) if body.duration_hours else None,
+    )
+    session.add(share)
+    return share
+
+
+def lock_owned_share(session: Session, owner_id: UUID, token: str) -> LocationShare:
+    """Return the share with its state brought up to date. Another owner's share is not found."""
+    if TOKEN_PATTERN.fullmatch(token):
+        conditions = (LocationShare.token == token, LocationShare.owner_id == owner_id)
+        expire_shares(session, *conditions)
+        if share := session.scalar(select(LocationShare).where(*conditions).with_for_update()):
+            return share
+    raise NotFoundError("The account has no share with this token")
+
+
+def store_position(share: LocationShare, position: SharePositionInput) -> None:
+    """Keep `position` unless `share` holds a newer one."""
+    # A time in the future would outrank every later fix.
+    recorded_at = min(position.recorded_at, datetime.now(UTC))
+    if share.last_at is not None and recorded_at < share.last_at:
+        return
+    share.last_lat = position.lat
+    share.last_lon = position.lon
+    share.last_at = recorded_at
+    share.accuracy_m = position.accuracy_m
+    share.battery_level = position.battery_level
+
+
+def stop_share(session: Session, owner_id: UUID, token: str) -> None:
+    share = lock_owned_share(session, owner_id, token)
+    end_shares(session, ShareState.STOPPED, LocationShare.id == share.id)
+
+
+def load_share_views(session: Session, tokens: Collection[str]) -> dict[str, ShareView]:
+    """Return a view for each of `tokens`, known or not."""
+    is_requested = LocationShare.token.in_(list(filter(TOKEN_PATTERN.fullmatch, tokens)))
+    expire_shares(session, is_requested)
+    views = dict.fromkeys(tokens, UNKNOWN_SHARE_VIEW)
+    for share in session.scalars(select(LocationShare).where(is_requested)):
+        is_active = share.state == ShareState.ACTIVE
+        views[share.token] = (
+            ShareView.model_validate(share) if is_active else ShareView(state=share.state)
+        )
+    return views
