@@ -1,17 +1,4 @@
-import {
-    mdiAccessPoint,
-    mdiAccessPointOff,
-    mdiContentCopy,
-    mdiCrosshairsGps,
-    mdiMapMarkerOutline,
-    mdiMapOutline,
-    mdiMinus,
-    mdiPlus,
-} from '@mdi/js';
-
-function drawIcon(path: string, className = ''): string {
-    return `<svg class="icon ${className}" viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`;
-}
+import { drawIcon } from './icons';
 
 /** Constant markup. Texts are filled in through `data-text`, and labels through `data-label`. */
 export const MARKUP = `
@@ -26,7 +13,7 @@ export const MARKUP = `
 <main>
     <section id="empty" class="empty">
         <div class="disc">
-            ${drawIcon(mdiAccessPoint, 'active-icon')}${drawIcon(mdiAccessPointOff, 'ended-icon')}
+            ${drawIcon('signal')}${drawIcon('flag')}
         </div>
         <h1 data-text="status" aria-live="polite"></h1>
         <p data-text="statusHint"></p>
@@ -46,25 +33,25 @@ export const MARKUP = `
                 <div><dt data-text="expiry"></dt><dd data-text="expiryValue"></dd></div>
             </dl>
             <div class="coordinates">
-                ${drawIcon(mdiMapMarkerOutline)}
+                ${drawIcon('pin')}
                 <div>
                     <strong id="coordinates" data-text="coordinates"></strong>
                     <p class="caption" aria-live="polite" data-text="coordinatesHint"></p>
                 </div>
-                <button id="copy" data-label="copy">${drawIcon(mdiContentCopy)}</button>
+                <button id="copy" data-label="copy">${drawIcon('copy')}</button>
             </div>
         </section>
         <div id="map-area" class="map-area" data-state="loading">
             <div id="map" class="tuvalle-map"></div>
             <div class="map-message">
-                ${drawIcon(mdiMapOutline)}
+                ${drawIcon('map')}
                 <p class="map-loading" data-text="mapLoading"></p>
                 <p class="map-failed" data-text="mapFailed"></p>
             </div>
             <div class="map-buttons">
-                <button id="zoom-in" data-label="zoomIn">${drawIcon(mdiPlus)}</button>
-                <button id="zoom-out" data-label="zoomOut">${drawIcon(mdiMinus)}</button>
-                <button id="recenter" data-label="recenter">${drawIcon(mdiCrosshairsGps)}</button>
+                <button id="zoom-in" data-label="zoomIn">${drawIcon('plus')}</button>
+                <button id="zoom-out" data-label="zoomOut">${drawIcon('minus')}</button>
+                <button id="recenter" data-label="recenter">${drawIcon('crosshair')}</button>
             </div>
         </div>
     </div>
@@ -75,14 +62,14 @@ export function getElement(id: string): HTMLElement {
 }
 
 export function fillTexts(texts: Record<string, string>): void {
-    for (const element of document.querySelectorAll<HTMLElement>('[data-text]')) {
+    document.querySelectorAll<HTMLElement>('[data-text]').forEach((element) => {
         const text = texts[element.dataset.text!] ?? '';
         // Rewriting an unchanged text would clear a selection and repeat an announcement.
         if (element.textContent !== text) {
             element.textContent = text;
         }
-    }
-    for (const element of document.querySelectorAll<HTMLElement>('[data-label]')) {
-        element.setAttribute('aria-label', texts[element.dataset.label!]);
-    }
+    });
+    document
+        .querySelectorAll<HTMLElement>('[data-label]')
+        .forEach((element) => element.setAttribute('aria-label', texts[element.dataset.label!]));
 }

@@ -68,7 +68,11 @@ a:active {
     flex: none;
     width: 24px;
     height: 24px;
-    fill: currentColor;
+    fill: none;
+    stroke: currentColor;
+    stroke-width: 2;
+    stroke-linecap: round;
+    stroke-linejoin: round;
 }
 
 header {
@@ -145,8 +149,8 @@ header > * {
     --positiveFill: var(--chrome);
 }
 
-[data-status='ended'] .active-icon,
-body:not([data-status='ended']) :is(.ended-icon, .explore) {
+[data-status='ended'] .signal-icon,
+body:not([data-status='ended']) :is(.flag-icon, .explore) {
     display: none;
 }
 

@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Response
 
-from tuvalle.accounts.dependencies import CurrentUser
+from tuvalle.accounts.dependencies import CurrentUser, LockedUser
 from tuvalle.dependencies import AppSettings, DatabaseSession
 from tuvalle.errors import ApiError, build_error_response
 from tuvalle.rate_limits.service import RateLimit, RequestRateLimiter
@@ -37,7 +37,7 @@ def describe_share(share: LocationShare, settings: Settings) -> OwnedShare:
 @router.post("/shares", status_code=HTTPStatus.CREATED)
 def create_share(
     body: ShareInput,
-    user: CurrentUser,
+    user: LockedUser,
     session: DatabaseSession,
     settings: AppSettings,
     rate_limiter: RequestRateLimiter,

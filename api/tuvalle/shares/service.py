@@ -10,7 +10,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
-from tuvalle.accounts.models import User
 from tuvalle.errors import ApiError, NotFoundError
 from tuvalle.shares.models import LocationShare, ShareState
 from tuvalle.shares.schemas import ShareInput, SharePositionInput, ShareView
@@ -70,8 +69,7 @@ def list_active_shares(session: Session, owner_id: UUID) -> Sequence[LocationSha
 
 
 def create_share(session: Session, owner_id: UUID, body: ShareInput) -> LocationShare:
-    # The lock makes concurrent requests of one owner count each other's shares.
-    session.execute(select(User.id).where(User.id == owner_id).with_for_update(key_share=True))
+    """The caller locks the owner's row, so that concurrent requests count each other's shares."""
     if len(list_active_shares(session, owner_id)) >= MAX_ACTIVE_SHARES:
         message = f"An account can have at most {MAX_ACTIVE_SHARES} active shares"
         raise ApiError(HTTPStatus.CONFLICT, "share_limit", message)
