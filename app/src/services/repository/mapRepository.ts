@@ -7,6 +7,7 @@ import type {
     RouteDetail,
     RouteQuery,
     RouteSummary,
+    Schemas,
 } from '../../api/types';
 
 /** What both the API and the phone's offline areas can answer. */
@@ -15,6 +16,15 @@ export interface MapSource {
     getRoute(id: string, signal?: AbortSignal): Promise<RouteDetail>;
     listPlaces(query: PlaceQuery, signal?: AbortSignal): Promise<Page<PlaceSummary>>;
     listRoutes(query: RouteQuery, signal?: AbortSignal): Promise<Page<RouteSummary>>;
+    /** Leaves out the ids that the source does not have. */
+    getMarkerRecords(
+        ids: { placeId: string[]; routeId: string[] },
+        signal?: AbortSignal,
+    ): Promise<Schemas['MarkerRecords']>;
+    getMapShapes(
+        query: { bbox: string; zoom: number },
+        signal?: AbortSignal,
+    ): Promise<Schemas['MapShapes']>;
 }
 
 export type SourceRead<Data> = (source: MapSource) => Promise<Data>;
@@ -33,6 +43,10 @@ export function createOnlineRepository(api: ApiClient): MapRepository {
             readData(api.GET('/routes/{id}', { params: { path: { id } }, signal })),
         listPlaces: (query, signal) => readData(api.GET('/places', { params: { query }, signal })),
         listRoutes: (query, signal) => readData(api.GET('/routes', { params: { query }, signal })),
+        getMarkerRecords: (query, signal) =>
+            readData(api.GET('/markers/records', { params: { query }, signal })),
+        getMapShapes: (query, signal) =>
+            readData(api.GET('/markers/shapes', { params: { query }, signal })),
         readStored: async () => undefined,
     };
 }
