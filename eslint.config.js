@@ -1,7 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'app/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'app/test/**', 'e2e/**', 'checks/**'];
 
 const DEVICE_MODULES = [
     '@rnmapbox/maps',

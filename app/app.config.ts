@@ -36,7 +36,13 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: 'fi.tuvalle.app',
         config: { usesNonExemptEncryption: false },
-        infoPlist: { CFBundleAllowMixedLocalizations: true },
+        infoPlist: {
+            CFBundleAllowMixedLocalizations: true,
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
     },
     android: {
         package: 'fi.tuvalle.app',
@@ -57,6 +63,8 @@ const config: ExpoConfig = {
         ],
     },
     plugins: [
+        // Listed first, so that it runs after the plugins whose additions it removes.
+        './plugins/withoutUnusedCapabilities',
         '@rnmapbox/maps',
         ['expo-localization', { supportedLocales: ['fi', 'sv', 'en'] }],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -9,11 +9,12 @@ import { App } from './src/App';
 import { createAccountAdapters } from './src/native/accountAdapters';
 import { createCoreAdapters } from './src/native/coreAdapters';
 import { openDatabase } from './src/native/database';
-import { defineLocationTask } from './src/native/locationTask';
 import { createOfflineAdapters } from './src/native/offlineAdapters';
 import { createTrackingAdapters } from './src/native/trackingAdapters';
 import { createServices } from './src/services/services';
 
+// The system can start the app for the location task alone, with no screen. Creating the services
+// here, at module scope, defines that task in time.
 const services = createServices({
     ...createCoreAdapters(),
     ...createAccountAdapters(),
@@ -21,9 +22,6 @@ const services = createServices({
     ...createOfflineAdapters(),
     openDatabase,
 });
-
-// The system can start the app for this task alone, with no screen, so it is defined here.
-defineLocationTask(services);
 
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services, onReady: SplashScreen.hide }));

@@ -68,4 +68,6 @@ def run_serve(
         log_level="warning",
         access_log=False,
         ws_max_size=1024,
+        # Messages are 150 bytes, so a compression context per viewer would only cost memory.
+        ws_per_message_deflate=False,
     )

@@ -17,6 +17,9 @@ from tuvalle.dependencies import AppSettings, DatabaseEngine
 from tuvalle.errors import ApiError
 from tuvalle.rate_limits.models import RateLimitCounter
 
+# A dual-stack socket reports an IPv4 client in this form.
+IPV4_MAPPED_PREFIX = "::ffff:"
+
 
 @dataclass(frozen=True)
 class RateLimit:
@@ -35,7 +38,7 @@ class RateLimiter:
 
     def count_client_request(self, limit: RateLimit) -> None:
         """Count a request against the client's IPv4 address or IPv6 /64 network."""
-        host = self.client_host
+        host = self.client_host.removeprefix(IPV4_MAPPED_PREFIX)
         self.count_request(limit, str(ip_network((host, 64), False)) if ":" in host else host)
 
     def count_request(self, limit: RateLimit, subject: str) -> None:

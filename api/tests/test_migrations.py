@@ -1,0 +1,27 @@
+from alembic.autogenerate import compare_metadata
+from alembic.runtime.migration import MigrationContext
+
+from tuvalle.database import Base
+from tuvalle.migrations.runner import is_migrated, migrate_database
+
+POSTGIS_TABLES = {"spatial_ref_sys"}
+
+
+def is_table_or_column(_object, name, kind, _is_reflected, _counterpart):
+    """Indexes, constraints and triggers are declared only in the migrations."""
+    return kind in ("table", "column") and name not in POSTGIS_TABLES
+
+
+def test_models_have_the_tables_columns_and_types_of_the_migrations(engine):
+    with engine.connect() as connection:
+        context = MigrationContext.configure(
+            connection, opts={"include_object": is_table_or_column}
+        )
+
+        assert compare_metadata(context, Base.metadata) == []
+
+
+def test_migrating_again_is_harmless(engine):
+    migrate_database(engine)
+
+    assert is_migrated(engine)
