@@ -11,7 +11,7 @@ import type { PlacePreview } from './placePreview';
 
 interface PlaceHeaderProps {
     place: PlacePreview;
-    onClose?: () => void;
+    onClose: () => void;
 }
 
 export function PlaceHeader({ place, onClose }: PlaceHeaderProps): ReactElement {
@@ -51,11 +51,9 @@ export function PlaceHeader({ place, onClose }: PlaceHeaderProps): ReactElement 
                     )}
                 </View>
             </View>
-            {onClose && (
-                <View style={styles.close}>
-                    <IconButton icon="close" label={t('close')} onPress={onClose} />
-                </View>
-            )}
+            <View style={styles.close}>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
         </View>
     );
 }

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ const MARKER_LAYERS = [buildMarkerLayer('place', 1.3)];
 export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactElement {
     const { placeId } = route.params;
     const { data: place } = usePlace(placeId);
+    const navigation = useNavigation();
     const safeArea = useSafeAreaInsets();
     const insets = useMapInsets(safeArea.top, PLACE_SHEET_HEIGHT);
     return (
@@ -31,7 +32,11 @@ export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): 
             <View style={[styles.back, { top: safeArea.top + 12, left: insets.left + 16 }]}>
                 <BackButton variant="map" />
             </View>
-            <PlaceSheet placeId={placeId} bottomInset={safeArea.bottom} />
+            <PlaceSheet
+                placeId={placeId}
+                bottomInset={safeArea.bottom}
+                onClose={navigation.goBack}
+            />
         </View>
     );
 }

@@ -10,6 +10,7 @@ import { SheetScrollView } from '../MapSheet/SheetScrollView';
 import { ShareLinkButton } from '../Record/ShareLinkButton';
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
+import { IconButton } from '../ui/IconButton';
 import { Skeleton } from '../ui/Skeleton';
 import { AccessNotices } from './AccessNotices';
 import { AttributeTiles } from './AttributeTiles';
@@ -26,8 +27,7 @@ export const PLACE_SHEET_HEIGHT = 372;
 interface PlaceSheetProps {
     placeId: string;
     preview?: PlacePreview;
-    /** Omit it where the sheet is the screen's whole content. */
-    onClose?: () => void;
+    onClose: () => void;
     bottomInset?: number;
 }
 
@@ -37,7 +37,7 @@ export function PlaceSheet({
     onClose,
     bottomInset,
 }: PlaceSheetProps): ReactElement {
-    const { t } = useTranslation('place');
+    const { t } = useTranslation(['place', 'common']);
     const navigation = useNavigation();
     const { PlaceActions, PlaceSections } = useFeatureSlots();
     const { data: place, error, refetch } = usePlace(placeId);
@@ -46,6 +46,11 @@ export function PlaceSheet({
     return (
         <MapSheet snapPoints={[PLACE_SHEET_HEIGHT, '100%']} onClose={onClose}>
             <SheetScrollView key={placeId} bottomInset={bottomInset}>
+                {!known && (
+                    <View style={styles.close}>
+                        <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+                    </View>
+                )}
                 {known && (
                     <>
                         <PlaceHeader place={known} onClose={onClose} />
@@ -78,6 +83,7 @@ export function PlaceSheet({
 }
 
 const styles = StyleSheet.create({
+    close: { alignSelf: 'flex-end', marginRight: -12, marginBottom: -12 },
     actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     mainAction: { flex: 1, paddingHorizontal: 8 },
 });

@@ -16,6 +16,7 @@ const TABS = {
     Saved: { icon: 'bookmark', labelKey: 'tabs.saved' },
     Offline: { icon: 'cloud-download', labelKey: 'tabs.offline' },
     Account: { icon: 'account', labelKey: 'tabs.account' },
+    About: { icon: 'information', labelKey: 'tabs.about' },
 } as const;
 
 /** The tabs along the bottom, or as a rail on the left of a wide window. */

@@ -50,6 +50,7 @@ export const common = defineMessages({
             saved: 'Saved',
             offline: 'Offline',
             account: 'Account',
+            about: 'About',
         },
         errors: {
             unknown: 'Something went wrong. Please try again.',
@@ -164,6 +165,7 @@ export const common = defineMessages({
             saved: 'Listat',
             offline: 'Lataukset',
             account: 'Tili',
+            about: 'Tietoa',
         },
         errors: {
             unknown: 'Jokin meni vikaan. Yritä uudelleen.',
@@ -278,6 +280,7 @@ export const common = defineMessages({
             saved: 'Sparat',
             offline: 'Offline',
             account: 'Konto',
+            about: 'Om',
         },
         errors: {
             unknown: 'Något gick fel. Försök igen.',

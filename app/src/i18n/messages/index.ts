@@ -12,6 +12,7 @@ import { reports } from './reports';
 import { route } from './route';
 import { search } from './search';
 import { sharing } from './sharing';
+import { web } from './web';
 
 export const NAMESPACES = {
     common,
@@ -28,4 +29,5 @@ export const NAMESPACES = {
     reports,
     offline,
     sharing,
+    web,
 };
