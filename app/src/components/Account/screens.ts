@@ -1,1 +1,3 @@
-export const accountScreens = {};
+import { SignInScreen } from './SignInScreen';
+
+export const accountScreens = { SignIn: SignInScreen };
