@@ -1,7 +1,36 @@
-import type { ApiClient } from '../../api/client';
+import { type ApiClient, readData } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import type { Position } from '../../domain/geometry';
 
-export type DirectionsService = object;
+export type Directions = Schemas['Directions'];
+export type DirectionsStep = Schemas['DirectionsStep'];
 
-export function createDirectionsService(_api: ApiClient): DirectionsService {
-    return {};
+export interface OriginSuggestion extends Position {
+    name: string;
+    municipalityName: string | null;
+}
+
+export interface DirectionsService {
+    /** `destination` is the place itself; the result says where the drive to it ends. */
+    getDirections(
+        origin: Position,
+        destination: Position,
+        signal?: AbortSignal,
+    ): Promise<Directions>;
+    suggestOrigins(text: string, signal?: AbortSignal): Promise<OriginSuggestion[]>;
+}
+
+function formatPosition({ lat, lon }: Position): string {
+    return `${lat.toFixed(6)},${lon.toFixed(6)}`;
+}
+
+export function createDirectionsService(api: ApiClient): DirectionsService {
+    return {
+        getDirections: (origin, destination, signal) => {
+            const query = { from: formatPosition(origin), to: formatPosition(destination) };
+            return readData(api.GET('/directions', { params: { query }, signal }));
+        },
+        suggestOrigins: async (q, signal) =>
+            (await readData(api.GET('/geocode', { params: { query: { q } }, signal }))).items,
+    };
 }
