@@ -3,10 +3,10 @@ from random import Random
 import pytest
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
+from tests.support.databases import create_migrated_database
 
 from dev.sample_data.loader import load_sample_data
 from dev.sample_data.names import generate_genitive_name
-from tests.support.databases import create_migrated_database
 from tests.support.records import insert_place
 from tuvalle.coordinates import Position
 from tuvalle.database import create_database_engine

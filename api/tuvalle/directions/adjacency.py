@@ -1,13 +1,15 @@
 """The arcs that leave each node, in compressed sparse row form."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
+from numpy.typing import NDArray
 from scipy.sparse import csr_array
 
 from tuvalle.directions.edges import Edges
-from tuvalle.directions.projection import Indices, Points
+from tuvalle.directions.projection import Indices, Mask, Points
 from tuvalle.directions.roads import RoadNetwork
 
 
@@ -23,7 +25,7 @@ class Adjacency:
 
     offsets: Indices
     heads: Indices
-    durations_s: Points
+    durations_s: NDArray[np.float32]
     edge_ids: Indices
     bearings: Indices
     # The `RoadClass.rank` of each arc.
@@ -33,35 +35,53 @@ class Adjacency:
     def node_count(self) -> int:
         return len(self.offsets) - 1
 
-    def build_matrix(self, values: Points | Indices) -> csr_array:
+    def build_matrix(self, values: NDArray[np.number]) -> csr_array:
         return csr_array((values, self.heads, self.offsets), (self.node_count, self.node_count))
 
-    def find_edge_ids(self, path: list[int]) -> list[int]:
+    def find_edge_ids(self, path: Indices) -> Indices:
         """Return the edge between each two consecutive nodes of `path`."""
-        if len(path) < 2:
-            return []
-        edge_ids: list[int] = self.build_matrix(self.edge_ids)[path[:-1], path[1:]].tolist()
+        edge_ids: Indices = self.build_matrix(self.edge_ids)[path[:-1], path[1:]]
         return edge_ids
 
-    def get_exits(self, node: int) -> list[Exit]:
-        arcs = slice(self.offsets[node], self.offsets[node + 1])
-        columns = (self.edge_ids, self.bearings, self.ranks)
-        return list(map(Exit, *(column[arcs].tolist() for column in columns)))
+    def find_rivals(self, path: Indices) -> Mask:
+        """Return whether each arc of `path` starts beside another of at least its rank."""
+        ranks = self.build_matrix(self.ranks)
+        exits = ranks[path[:-1]].tocoo()
+        is_rival = (
+            (exits.data <= ranks[path[:-1], path[1:]][exits.row])
+            & (exits.col != path[exits.row + 1])
+            & (exits.col != path[exits.row - 1])
+        )
+        return np.bincount(exits.row[is_rival], minlength=len(path) - 1) > 0
+
+    def find_exits(self, nodes: list[int]) -> list[list[Exit]]:
+        """Return the arcs that leave each of `nodes`."""
+        rows = self.build_matrix(self.edge_ids)[nodes]
+        bearings, ranks = (
+            self.build_matrix(values)[nodes] for values in (self.bearings, self.ranks)
+        )
+        exits = list(map(Exit, rows.data.tolist(), bearings.data.tolist(), ranks.data.tolist()))
+        return [exits[start:end] for start, end in pairwise(rows.indptr.tolist())]
+
+
+def select_fastest_arcs(tails: Indices, heads: Indices, costs: Points) -> Indices:
+    """Return one arc per pair of nodes, in row order: a sparse matrix would sum parallel arcs."""
+    order = np.lexsort((costs, heads, tails))
+    is_first = (np.diff(tails[order], prepend=-1) != 0) | (np.diff(heads[order], prepend=-1) != 0)
+    arcs: Indices = order[is_first]
+    return arcs
 
 
 def build_adjacency(network: RoadNetwork, edges: Edges) -> Adjacency:
     """An edge's id is its index in `edges`."""
     edge_ids, entry_ends = np.nonzero(edges.allows_entry)
     tails, heads = edges.nodes[edge_ids, entry_ends], edges.nodes[edge_ids, 1 - entry_ends]
-    order = np.lexsort((edges.durations_s[edge_ids], heads, tails))
-    # A sparse matrix holds one value per pair of nodes, so only the fastest parallel arc is kept.
-    is_fastest = (np.diff(tails[order], prepend=-1) != 0) | (np.diff(heads[order], prepend=-1) != 0)
-    arcs = order[is_fastest]
+    arcs = select_fastest_arcs(tails, heads, edges.durations_s[edge_ids])
     ranks = np.array([road.road_class.rank for road in network.roads], np.uint8)
     return Adjacency(
         offsets=np.searchsorted(tails[arcs], np.arange(edges.nodes.max() + 2)).astype(np.int32),
         heads=heads[arcs].astype(np.int32),
-        durations_s=edges.durations_s[edge_ids[arcs]],
+        durations_s=edges.durations_s[edge_ids[arcs]].astype(np.float32),
         edge_ids=edge_ids[arcs].astype(np.int32),
         bearings=edges.bearings[edge_ids[arcs], entry_ends[arcs]],
         ranks=ranks[edges.road_indices[edge_ids[arcs]]],

@@ -47,25 +47,30 @@ def encode_points(points: Points) -> Indices:
     return keys
 
 
-def find_split_vertices(network: RoadNetwork, keys: Indices) -> Indices:
+def find_repeated_values(values: Indices) -> Indices:
+    sorted_values = np.sort(values)
+    repeated_values: Indices = sorted_values[1:][sorted_values[1:] == sorted_values[:-1]]
+    return repeated_values
+
+
+def find_split_vertices(network: RoadNetwork) -> Indices:
     """Return the vertices that end a road, are shared by roads or carry a barrier."""
-    sorted_keys = np.sort(keys)
-    shared_keys = sorted_keys[1:][sorted_keys[1:] == sorted_keys[:-1]]
-    is_split = np.isin(keys, np.union1d(shared_keys, encode_points(network.barriers)))
+    keys = encode_points(network.vertices)
+    split_keys = np.union1d(find_repeated_values(keys), encode_points(network.barriers))
+    # np.isin would sort all keys again, at several times their memory.
+    is_split = np.append(split_keys, 0)[np.searchsorted(split_keys, keys)] == keys
     is_road_boundary = np.diff(network.road_indices, prepend=-1, append=-1) != 0
     return np.flatnonzero(is_split | is_road_boundary[:-1] | is_road_boundary[1:])
 
 
 def split_roads(network: RoadNetwork) -> Edges:
-    keys = encode_points(network.vertices)
-    split_vertices = find_split_vertices(network, keys)
+    split_vertices = find_split_vertices(network)
     ends = np.column_stack([split_vertices[:-1], split_vertices[1:]])
-    segment_lengths_m = np.hypot(*(np.diff(network.vertices[:, axis]) for axis in (0, 1)))
-    distances_m = np.concatenate([[0], segment_lengths_m.cumsum()])
+    distances_m = measure_distances(network.vertices)
     is_same_road = network.road_indices[ends[:, 0]] == network.road_indices[ends[:, 1]]
     ends = ends[is_same_road & (distances_m[ends[:, 1]] > distances_m[ends[:, 0]])]
 
-    end_keys = keys[ends]
+    end_keys = encode_points(network.vertices[ends.ravel()]).reshape(-1, 2)
     nodes = np.unique(end_keys, return_inverse=True)[1].reshape(-1, 2)
     # Each edge that ends at a barrier gets a node of its own there, so no path leads through.
     is_at_barrier = np.isin(end_keys, encode_points(network.barriers))
@@ -83,6 +88,12 @@ def split_roads(network: RoadNetwork) -> Edges:
         lengths_m=lengths_m,
         durations_s=estimate_durations(network, road_indices, lengths_m),
     )
+
+
+def measure_distances(vertices: Points) -> Points:
+    """Return the distance to each vertex along all the vertices before it."""
+    segment_lengths_m = np.hypot(np.diff(vertices[:, 0]), np.diff(vertices[:, 1]))
+    return np.concatenate([[0], segment_lengths_m.cumsum()])
 
 
 def measure_bearings(vertices: Points, distances_m: Points, ends: Indices) -> Indices:

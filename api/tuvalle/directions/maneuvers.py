@@ -1,9 +1,9 @@
 """Decides whether a junction needs an instruction, and which."""
 
 from tuvalle.directions.adjacency import Exit
-from tuvalle.directions.models import RoadEdge
 from tuvalle.directions.roads import RoadClass
 from tuvalle.directions.schemas import Maneuver
+from tuvalle.directions.stretches import Stretch
 from tuvalle.directions.traversals import Traversal
 
 # Angles are in degrees from straight ahead, positive to the right.
@@ -18,22 +18,20 @@ def measure_turn(from_bearing: int, to_bearing: int) -> int:
     return (to_bearing - from_bearing + 180) % 360 - 180
 
 
-def is_same_road(first: RoadEdge, second: RoadEdge) -> bool:
-    return any(
-        label is not None and label == other_label
-        for label, other_label in ((first.name, second.name), (first.number, second.number))
-    )
+def is_same_road(first: Stretch, second: Stretch) -> bool:
+    has_same_name = first.name is not None and first.name == second.name
+    return has_same_name or (first.number is not None and first.number == second.number)
 
 
-def is_named(edge: RoadEdge) -> bool:
-    return edge.name is not None or edge.number is not None
+def is_named(stretch: Stretch) -> bool:
+    return stretch.name is not None or stretch.number is not None
 
 
 def choose_maneuver(
     arrival: Traversal, departure: Traversal, other_exits: list[Exit]
 ) -> Maneuver | None:
     """Return None where a driver follows the road without thinking."""
-    old_class, new_class = arrival.edge.road_class, departure.edge.road_class
+    old_class, new_class = arrival.stretch.road_class, departure.stretch.road_class
     if old_class != new_class:
         if new_class == RoadClass.FERRY:
             return Maneuver.BOARD_FERRY
@@ -52,7 +50,7 @@ def choose_maneuver(
 def choose_road_maneuver(
     arrival: Traversal, departure: Traversal, other_exits: list[Exit]
 ) -> Maneuver | None:
-    old_road, new_road = arrival.edge, departure.edge
+    old_road, new_road = arrival.stretch, departure.stretch
     angle = measure_turn(arrival.end_bearing, departure.start_bearing)
     stays_on_road = is_same_road(old_road, new_road)
     enters_forest = new_road.road_class == RoadClass.FOREST_ROAD != old_road.road_class

@@ -61,7 +61,7 @@ class DirectionsGeometry(ApiModel):
     """A GeoJSON LineString."""
 
     type: Literal["LineString"] = "LineString"
-    coordinates: list[tuple[float, float]]
+    coordinates: list[list[float]]
 
 
 class Directions(ApiModel):

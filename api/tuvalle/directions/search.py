@@ -9,12 +9,13 @@ from scipy.sparse.csgraph import dijkstra
 
 from tuvalle.directions.adjacency import Adjacency
 from tuvalle.directions.projection import Indices, Points
-from tuvalle.directions.roads import MAX_MAJOR_RANK
+from tuvalle.directions.shortcuts import ShortcutGraph
 
 LOCAL_SEARCH_S = 30 * 60
-# Up to this duration the two local searches overlap, so their result is the fastest path.
-MAX_OVERLAP_S = 55 * 60
-# On a trip shorter than this a shortcut over minor roads matters, so the search is repeated.
+# Searches from both ends meet at a node only if they overlap by the length of an edge.
+OVERLAP_S = 5 * 60
+# On a trip shorter than this a shortcut over minor roads matters, so the searches are widened
+# until they meet.
 MAX_REFINED_S = 120 * 60
 
 # The time that it takes to get to each node from the origin, or from it to the destination.
@@ -48,7 +49,7 @@ class SearchMatrix:
         self.node_count: int = matrix.shape[0]
         self.offsets = np.pad(matrix.indptr, (0, 1))
         self.heads = np.pad(matrix.indices, (0, max_source_count))
-        self.costs_s = np.pad(matrix.data, (0, max_source_count))
+        self.costs_s = np.concatenate([matrix.data, np.zeros(max_source_count)])
 
     def search(self, sources: NodeCosts, limit_s: float = np.inf) -> SearchTree:
         start = self.offsets[-2]
@@ -67,16 +68,12 @@ class PathFinder:
     """Not thread-safe. Origins and destinations are the ends of one edge: at most two nodes."""
 
     def __init__(self, adjacency: Adjacency) -> None:
+        # Built first, so that the matrices below reuse the memory of its temporary arrays.
+        self.shortcuts = ShortcutGraph(adjacency)
+        self.major = SearchMatrix(self.shortcuts.matrix, len(self.shortcuts.junctions))
         matrix = adjacency.build_matrix(adjacency.durations_s)
-        self.forward = SearchMatrix(matrix, max_source_count=2)
         self.backward = SearchMatrix(matrix.T.tocsr(), max_source_count=2)
-
-        major_matrix = matrix.copy()
-        major_matrix.data[adjacency.ranks > MAX_MAJOR_RANK] = 0
-        major_matrix.eliminate_zeros()
-        self.major_nodes = np.union1d(*major_matrix.nonzero())
-        major_matrix = major_matrix[self.major_nodes][:, self.major_nodes]
-        self.major = SearchMatrix(major_matrix, max_source_count=len(self.major_nodes))
+        self.forward = SearchMatrix(matrix, max_source_count=2)
 
     def find_path(self, origins: NodeCosts, destinations: NodeCosts) -> Path:
         origin_tree = self.forward.search(origins, LOCAL_SEARCH_S)
@@ -88,17 +85,21 @@ class PathFinder:
         path = min(
             join_directly(origin_tree, destination_tree),
             self.join_over_major_roads(origin_tree, destination_tree),
-            key=lambda candidate: candidate.cost_s,
+            key=get_cost,
         )
-        if path.cost_s <= MAX_OVERLAP_S or MAX_REFINED_S < path.cost_s < np.inf:
+        if path.cost_s == np.inf:
+            return self.find_exact_path(origins, destinations)
+        meeting_limit_s = (path.cost_s + OVERLAP_S) / 2
+        if meeting_limit_s <= LOCAL_SEARCH_S or path.cost_s > MAX_REFINED_S:
             return path
-        # The extra second absorbs rounding. The limit is infinite when no major road was near.
-        return self.find_exact_path(origins, destinations, limit_s=path.cost_s + 1)
+        refined_path = join_directly(
+            self.forward.search(origins, meeting_limit_s),
+            self.backward.search(destinations, meeting_limit_s),
+        )
+        return min(path, refined_path, key=get_cost)
 
-    def find_exact_path(
-        self, origins: NodeCosts, destinations: NodeCosts, limit_s: float = np.inf
-    ) -> Path:
-        return trace_fastest_path(self.forward.search(origins, limit_s), destinations)
+    def find_exact_path(self, origins: NodeCosts, destinations: NodeCosts) -> Path:
+        return trace_fastest_path(self.forward.search(origins), destinations)
 
     def join_over_major_roads(self, origin_tree: SearchTree, destination_tree: SearchTree) -> Path:
         entries = self.get_major_node_costs(origin_tree)
@@ -106,18 +107,22 @@ class PathFinder:
         major_path = trace_fastest_path(self.major.search(entries), exits)
         if not major_path.nodes:
             return major_path
-        middle = self.major_nodes[major_path.nodes].tolist()
+        middle = self.shortcuts.expand_path(major_path.nodes)
         start, end = origin_tree.trace_path(middle[0]), destination_tree.trace_path(middle[-1])
         return Path(start[:-1] + middle + end[-2::-1], major_path.cost_s)
 
     def get_major_node_costs(self, tree: SearchTree) -> NodeCosts:
-        """The keys are indices in `major_nodes`."""
-        costs_s = tree.costs_s[self.major_nodes]
+        """The keys are nodes of the shortcut graph."""
+        costs_s = tree.costs_s[self.shortcuts.junctions]
         reached = np.flatnonzero(costs_s < np.inf)
         return dict(zip(reached.tolist(), costs_s[reached].tolist(), strict=True))
 
 
 NO_PATH = Path([], np.inf)
+
+
+def get_cost(path: Path) -> float:
+    return path.cost_s
 
 
 def trace_fastest_path(tree: SearchTree, destinations: NodeCosts) -> Path:

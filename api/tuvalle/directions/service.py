@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-import shapely
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
@@ -20,14 +19,13 @@ from tuvalle.directions.snapping import (
 )
 from tuvalle.directions.steps import build_steps
 from tuvalle.directions.storage import load_adjacency
-from tuvalle.directions.traversals import RoadPoint, Traversal, find_traversals
+from tuvalle.directions.traversals import RoadPoint, Traversal, build_vertices, find_traversals
 from tuvalle.directions.water import crosses_water
 
 # Walking in terrain at 4 km/h, on a way a third longer than the straight line.
 STRAIGHT_LINE_WALKING_SPEED_MPS = 3 / 3.6
 # Someone this close to the destination is not sent to drive to its parking area.
 ARRIVED_DISTANCE_M = 25
-LINE_TOLERANCE_M = 1.5
 
 
 @dataclass(frozen=True)
@@ -94,8 +92,7 @@ class DirectionsPlanner:
 
 
 def build_geometry(traversals: list[Traversal], end: RoadPoint) -> DirectionsGeometry:
-    parts = [traversal.build_line() for traversal in traversals] or [end.point, end.point]
-    line = shapely.linestrings(shapely.get_coordinates(parts))
-    if traversals:
-        line = line.simplify(LINE_TOLERANCE_M, preserve_topology=False)
-    return DirectionsGeometry(coordinates=unproject_points(shapely.get_coordinates(line)).tolist())
+    vertices = build_vertices(traversals) if traversals else [end.point.coords[0]] * 2
+    coordinates = unproject_points(vertices).tolist()
+    # Validating thousands of coordinates would take as long as finding the path.
+    return DirectionsGeometry.model_construct(coordinates=coordinates)

@@ -1,14 +1,16 @@
 """Finds points on the road graph."""
 
 from collections.abc import Sequence
+from typing import Any
 
 import numpy as np
 import shapely
-from sqlalchemy import Select, func, literal, select
+from sqlalchemy import Select, func, literal
 from sqlalchemy.orm import Session
 
 from tuvalle.directions.models import RoadEdge
 from tuvalle.directions.roads import RoadClass
+from tuvalle.directions.stretches import load_edges, select_edges
 from tuvalle.directions.traversals import RoadPoint
 from tuvalle.directions.water import crosses_water, find_water_crossings
 
@@ -25,9 +27,9 @@ NO_STOP_CLASSES = (RoadClass.FERRY, RoadClass.MOTORWAY, RoadClass.RAMP)
 
 def select_nearest_edges(
     point: shapely.Point, excluded_classes: Sequence[RoadClass]
-) -> Select[RoadEdge]:
+) -> Select[*tuple[Any, ...]]:
     return (
-        select(RoadEdge)
+        select_edges()
         .where(RoadEdge.road_class.not_in(excluded_classes))
         .order_by(RoadEdge.geometry.op("<->")(literal(point, RoadEdge.geometry.type)))
     )
@@ -40,10 +42,10 @@ def find_nearest_road_point(
     # The projection has no finite value for the other side of the world.
     if not point.is_valid:
         return None
-    edge = session.scalar(select_nearest_edges(point, excluded_classes).limit(1))
-    if edge is None or edge.geometry.distance(point) > MAX_OFF_ROAD_DISTANCE_M:
+    edges = load_edges(session, select_nearest_edges(point, excluded_classes).limit(1))
+    if not edges or (line := edges[0].decode_line()).distance(point) > MAX_OFF_ROAD_DISTANCE_M:
         return None
-    return RoadPoint(edge, edge.geometry.project(point, normalized=True))
+    return RoadPoint(edges[0], line.project(point, normalized=True))
 
 
 def find_dry_road_point(
@@ -56,8 +58,8 @@ def find_dry_road_point(
     radius_m = nearest.point.distance(target) + MAX_DRY_DETOUR_M
     is_near = func.ST_DWithin(RoadEdge.geometry, literal(target, RoadEdge.geometry.type), radius_m)
     query = select_nearest_edges(target, NO_STOP_CLASSES).where(is_near)
-    edges = session.scalars(query.limit(MAX_CANDIDATE_EDGE_COUNT)).all()
-    lines = [edge.geometry for edge in edges]
+    edges = load_edges(session, query.limit(MAX_CANDIDATE_EDGE_COUNT))
+    lines = [edge.decode_line() for edge in edges]
     # A road's nearest point may face the water while its end, or a bend, does not.
     fractions = [
         [

@@ -30,9 +30,9 @@ def build_steps(
         lat=lat,
         lon=lon,
         bearing=traversals[-1].end_bearing % 360 if traversals else 0,
-        road_class=end.edge.road_class,
-        road_name=end.edge.name,
-        road_number=end.edge.number,
+        road_class=end.stretch.road_class,
+        road_name=end.stretch.name,
+        road_number=end.stretch.number,
         distance_m=0,
         duration_s=0,
     )
@@ -42,19 +42,17 @@ def build_steps(
 def split_legs(adjacency: Adjacency, traversals: list[Traversal]) -> list[Leg]:
     legs = [Leg(Maneuver.DEPART, traversals[:1])] if traversals else []
     passed_exit_count = 0
-    for arrival, departure in pairwise(traversals):
+    exits_by_junction = adjacency.find_exits([item.end_node for item in traversals[:-1]])
+    for (arrival, departure), exits in zip(pairwise(traversals), exits_by_junction, strict=True):
         leg = legs[-1]
-        other_exits = [
-            other
-            for other in adjacency.get_exits(arrival.end_node)
-            if other.edge_id not in (arrival.edge.id, departure.edge.id)
-        ]
-        if departure.edge.is_roundabout and arrival.edge.is_roundabout:
+        driven_edge_ids = (arrival.stretch.last_edge_id, departure.stretch.first_edge_id)
+        other_exits = [other for other in exits if other.edge_id not in driven_edge_ids]
+        if departure.stretch.is_roundabout and arrival.stretch.is_roundabout:
             passed_exit_count += bool(other_exits)
-        elif departure.edge.is_roundabout:
+        elif departure.stretch.is_roundabout:
             passed_exit_count = 0
             legs.append(Leg(Maneuver.ROUNDABOUT, []))
-        elif arrival.edge.is_roundabout and leg.maneuver == Maneuver.ROUNDABOUT:
+        elif arrival.stretch.is_roundabout and leg.maneuver == Maneuver.ROUNDABOUT:
             leg.exit_number = passed_exit_count + 1
         elif maneuver := choose_maneuver(arrival, departure, other_exits):
             legs.append(Leg(maneuver, []))
@@ -65,17 +63,17 @@ def split_legs(adjacency: Adjacency, traversals: list[Traversal]) -> list[Leg]:
 def build_step(leg: Leg) -> DirectionsStep:
     first = leg.traversals[0]
     # A roundabout's step is about the road that leaves it.
-    main = next((item for item in leg.traversals if not item.edge.is_roundabout), first)
-    lon, lat = unproject_points(RoadPoint(first.edge, first.start_fraction).point.coords)[0]
+    main = next((item for item in leg.traversals if not item.stretch.is_roundabout), first)
+    lon, lat = unproject_points(RoadPoint(first.stretch, first.start_fraction).point.coords)[0]
     return DirectionsStep(
         maneuver=leg.maneuver,
         lat=lat,
         lon=lon,
         bearing=measure_bearing(first) if leg.maneuver == Maneuver.DEPART else main.start_bearing,
         exit_number=leg.exit_number,
-        road_class=main.edge.road_class,
-        road_name=main.edge.name,
-        road_number=main.edge.number,
+        road_class=main.stretch.road_class,
+        road_name=main.stretch.name,
+        road_number=main.stretch.number,
         distance_m=round(sum(traversal.length_m for traversal in leg.traversals)),
         duration_s=round(sum(traversal.duration_s for traversal in leg.traversals)),
     )

@@ -1,16 +1,16 @@
-"""A drive as a sequence of whole and partial edges."""
+"""A drive as a sequence of whole and partial stretches."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 import shapely
 from shapely.ops import substring
-from sqlalchemy import Integer, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from tuvalle.directions.adjacency import Adjacency
-from tuvalle.directions.models import RoadEdge
+from tuvalle.directions.projection import Points
 from tuvalle.directions.search import PathFinder
+from tuvalle.directions.stretches import Stretch, load_stretches
 
 # The first and last edge are left out when less of them is driven.
 MIN_TRAVERSAL_M = 0.5
@@ -18,18 +18,17 @@ MIN_TRAVERSAL_M = 0.5
 
 @dataclass(frozen=True)
 class RoadPoint:
-    edge: RoadEdge
+    stretch: Stretch
     # From 0 at the edge's source node to 1 at its target node.
     fraction: float
 
     @property
     def point(self) -> shapely.Point:
-        return self.edge.geometry.interpolate(self.fraction, normalized=True)
+        return self.stretch.decode_line().interpolate(self.fraction, normalized=True)
 
 
-@dataclass(frozen=True)
-class Traversal:
-    edge: RoadEdge
+class Traversal(NamedTuple):
+    stretch: Stretch
     start_fraction: float
     end_fraction: float
 
@@ -40,38 +39,47 @@ class Traversal:
     @property
     def is_allowed(self) -> bool:
         allows_direction = (
-            self.edge.allows_forward if self.is_forward else self.edge.allows_backward
+            self.stretch.allows_forward if self.is_forward else self.stretch.allows_backward
         )
         return allows_direction or self.length_m < MIN_TRAVERSAL_M
 
     @property
     def length_m(self) -> float:
-        return self.edge.length_m * abs(self.end_fraction - self.start_fraction)
+        return self.stretch.length_m * abs(self.end_fraction - self.start_fraction)
 
     @property
     def duration_s(self) -> float:
-        return self.edge.duration_s * abs(self.end_fraction - self.start_fraction)
+        return self.stretch.duration_s * abs(self.end_fraction - self.start_fraction)
 
     @property
     def start_bearing(self) -> int:
-        return self.edge.source_bearing if self.is_forward else self.edge.target_bearing
+        return self.stretch.source_bearing if self.is_forward else self.stretch.target_bearing
 
     @property
     def end_bearing(self) -> int:
-        return (self.edge.target_bearing if self.is_forward else self.edge.source_bearing) + 180
+        return (
+            self.stretch.target_bearing if self.is_forward else self.stretch.source_bearing
+        ) + 180
 
     @property
     def end_node(self) -> int:
         return self.get_node(self.end_fraction)
 
     def get_node(self, fraction: float) -> int:
-        return self.edge.target_node if fraction == 1 else self.edge.source_node
+        return self.stretch.target_node if fraction == 1 else self.stretch.source_node
 
     def build_line(self) -> shapely.LineString:
-        line, fractions = self.edge.geometry, (self.start_fraction, self.end_fraction)
-        if fractions in ((0, 1), (1, 0)):
-            return line if self.is_forward else shapely.reverse(line)
-        return substring(line, *fractions, normalized=True)
+        line = self.stretch.decode_line()
+        return substring(line, self.start_fraction, self.end_fraction, normalized=True)
+
+
+def build_vertices(traversals: list[Traversal]) -> Points:
+    """Only the first and the last traversal can be partial or backward."""
+    lines = shapely.from_wkb([traversal.stretch.wkb for traversal in traversals])
+    lines[0], lines[-1] = traversals[0].build_line(), traversals[-1].build_line()
+    line = shapely.remove_repeated_points(shapely.linestrings(shapely.get_coordinates(lines)))
+    vertices: Points = shapely.get_coordinates(line)
+    return vertices
 
 
 def find_traversals(
@@ -80,22 +88,24 @@ def find_traversals(
     """Return the drive from `start` to `end`, which is empty when they are the same point."""
     departures = {
         traversal.end_node: traversal
-        for traversal in sort_allowed([Traversal(start.edge, start.fraction, to) for to in (0, 1)])
+        for traversal in sort_allowed(
+            [Traversal(start.stretch, start.fraction, to) for to in (0, 1)]
+        )
     }
     arrivals = {
         traversal.get_node(traversal.start_fraction): traversal
-        for traversal in sort_allowed([Traversal(end.edge, at, end.fraction) for at in (0, 1)])
+        for traversal in sort_allowed([Traversal(end.stretch, at, end.fraction) for at in (0, 1)])
     }
     path = finder.find_path(
         {node: traversal.duration_s for node, traversal in departures.items()},
         {node: traversal.duration_s for node, traversal in arrivals.items()},
     )
-    direct = Traversal(start.edge, start.fraction, end.fraction)
-    if start.edge.id == end.edge.id and direct.is_allowed and direct.duration_s <= path.cost_s:
+    direct = Traversal(start.stretch, start.fraction, end.fraction)
+    if start.stretch == end.stretch and direct.is_allowed and direct.duration_s <= path.cost_s:
         first, middle, last = [direct], [], []
     else:
         first, last = [departures[path.nodes[0]]], [arrivals[path.nodes[-1]]]
-        middle = load_traversals(session, adjacency, path.nodes)
+        middle = [Traversal(item, 0, 1) for item in load_stretches(session, adjacency, path.nodes)]
     return [*drop_negligible(first), *middle, *drop_negligible(last)]
 
 
@@ -107,14 +117,3 @@ def sort_allowed(traversals: list[Traversal]) -> list[Traversal]:
 
 def drop_negligible(traversals: list[Traversal]) -> list[Traversal]:
     return [traversal for traversal in traversals if traversal.length_m >= MIN_TRAVERSAL_M]
-
-
-def load_traversals(session: Session, adjacency: Adjacency, nodes: list[int]) -> list[Traversal]:
-    edge_ids = adjacency.find_edge_ids(nodes)
-    query = select(RoadEdge).where(RoadEdge.id == any_(literal(edge_ids, ARRAY(Integer))))
-    edges_by_id = {edge.id: edge for edge in session.scalars(query)}
-    edges = [edges_by_id[edge_id] for edge_id in edge_ids]
-    return [
-        Traversal(edge, 0, 1) if edge.source_node == node else Traversal(edge, 1, 0)
-        for edge, node in zip(edges, nodes[:-1], strict=True)
-    ]

@@ -1,6 +1,7 @@
 """Plans in a child process: SciPy's search holds the GIL and would stall every other request."""
 
 import asyncio
+import gc
 import multiprocessing
 import os
 import signal
@@ -28,6 +29,8 @@ planner = DirectionsPlanner()
 
 def initialize_process() -> None:
     os.nice(NICENESS)
+    # Garbage collections then skip the imported modules, which would pause a request.
+    gc.freeze()
     # Ctrl-C reaches the whole process group, and the server ends this process itself.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=exit_with_parent, daemon=True).start()
