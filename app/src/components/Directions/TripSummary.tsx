@@ -43,7 +43,12 @@ export function TripSummary({ place, directions, onShowWalk }: TripSummaryProps)
                     </Text>
                 )}
             </View>
-            <LastLeg place={place} directions={directions} driveEndTime={driveEndTime} onPress={() => onShowWalk(roadEnd)} />
+            <LastLeg
+                place={place}
+                directions={directions}
+                driveEndTime={driveEndTime}
+                onPress={() => onShowWalk(roadEnd)}
+            />
             {hasDrive && originOffRoadDistanceM >= MIN_REMOTE_ORIGIN_M && (
                 <Text variant="caption" color="secondaryText">
                     {t('trip.remoteOrigin', { distance: formatDistance(originOffRoadDistanceM) })}

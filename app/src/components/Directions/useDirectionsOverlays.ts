@@ -53,7 +53,11 @@ export function useDirectionsOverlays(
                 buildPointFeature(directions.roadEnd, { sprite: 'marker-parking' }),
         ].filter((feature) => !!feature);
         return [
-            buildOverlay('drive', DRIVE_LAYERS, hasDrive ? [buildFeature(directions.geometry)] : []),
+            buildOverlay(
+                'drive',
+                DRIVE_LAYERS,
+                hasDrive ? [buildFeature(directions.geometry)] : [],
+            ),
             buildOverlay(
                 'straight',
                 STRAIGHT_LAYERS,
