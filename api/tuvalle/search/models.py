@@ -21,6 +21,11 @@ class Location(Base):
     # The lowest rank wins among locations that share a name.
     rank: Mapped[int]
 
+    def contains(self, other: "Location") -> bool:
+        if self.kind is LocationKind.REGION:
+            return other.region_code == self.region_code
+        return self.kind is LocationKind.MUNICIPALITY and other.municipality_name == self.name
+
 
 class LocationSpelling(Base):
     """One folded name of a location."""

@@ -5,9 +5,15 @@ from fastapi import APIRouter, Query
 from tuvalle.dependencies import DatabaseSession
 from tuvalle.schemas import Page
 from tuvalle.search.gazetteer import geocode_name
-from tuvalle.search.schemas import GeocodeQuery, NamedLocation
+from tuvalle.search.parser import parse_sentence
+from tuvalle.search.schemas import GeocodeQuery, NamedLocation, ParseRequest, ParseResult
 
 router = APIRouter(tags=["search"])
+
+
+@router.post("/search/parse")
+def parse_search(session: DatabaseSession, request: ParseRequest) -> ParseResult:
+    return parse_sentence(session, request)
 
 
 @router.get("/geocode")

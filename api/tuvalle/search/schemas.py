@@ -51,6 +51,6 @@ class ParseResult(ApiModel):
     keywords: str | None = Field(description="The words that name a place or a route, for `q`.")
     unknown_words: list[str]
     location_candidates: list[NamedLocation] = Field(
-        description="Every location of an ambiguous name, `near` first. Otherwise empty."
+        description="The locations of an ambiguous name, or guesses at `unresolvedLocation`."
     )
     unresolved_location: str | None = Field(description='The X of a "near X" that is not found.')

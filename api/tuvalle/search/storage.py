@@ -1,11 +1,12 @@
 """Writes locations and their spellings."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from os.path import commonprefix
 
 from sqlalchemy import Connection, delete, text
 
+from tuvalle.importers.staging import copy_rows
 from tuvalle.search.enums import LocationKind
 from tuvalle.search.inflection import generate_name_forms
 from tuvalle.search.models import Location, LocationSpelling
@@ -31,12 +32,6 @@ class LocationRecord:
         return {fold_text(name) for name in names} - {""}
 
 
-def copy_rows(connection: Connection, target: str, rows: Iterable[Sequence[object]]) -> None:
-    with connection.connection.cursor() as cursor, cursor.copy(f"COPY {target} FROM STDIN") as copy:
-        for row in rows:
-            copy.write_row(row)
-
-
 def replace_locations(
     connection: Connection, records: Sequence[LocationRecord], *, is_bundled: bool
 ) -> None:
@@ -51,7 +46,8 @@ def replace_locations(
         connection.execute(delete(column.class_).where(column < 0 if is_bundled else column > 0))
     copy_rows(
         connection,
-        "locations (id, kind, name, swedish_name, municipality_name, region_code, lat, lon, rank)",
+        "locations",
+        Location.__table__.columns.keys(),
         (
             (
                 location_id,
@@ -69,7 +65,8 @@ def replace_locations(
     )
     copy_rows(
         connection,
-        "location_spellings (spelling, location_id, stem)",
+        "location_spellings",
+        ("spelling", "location_id", "stem"),
         (
             (spelling, location_id, commonprefix(list(generate_name_forms(spelling))))
             for location_id, record in records_by_id.items()

@@ -34,4 +34,22 @@ def upgrade() -> None:
             INCLUDE (spelling, location_id);
         CREATE INDEX location_spellings_bundled_index ON location_spellings (spelling)
             WHERE location_id < 0;
+
+        -- unaccent() is only STABLE, because its rule file can be edited. A generated column needs
+        -- an IMMUTABLE function.
+        CREATE FUNCTION fold_name(name text) RETURNS text
+        LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+        RETURN btrim(regexp_replace(
+            lower(unaccent('unaccent', normalize(name))), '[^[:alnum:]]+', ' ', 'g'
+        ));
     """)
+    for table in ("places", "routes"):
+        op.execute(f"""
+            ALTER TABLE {table}
+                ADD folded_name text NOT NULL GENERATED ALWAYS AS (fold_name(name)) STORED;
+            CREATE INDEX {table}_name_trigram_index ON {table}
+                USING gin (folded_name gin_trgm_ops) WHERE is_visible;
+            -- Not partial: the planner ignores the statistics of a partial expression index.
+            CREATE INDEX {table}_name_words_index ON {table}
+                USING gin (string_to_array(folded_name, ' '));
+        """)
