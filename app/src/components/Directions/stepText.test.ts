@@ -9,7 +9,10 @@ function describeIn(
     step: Partial<DirectionsStep>,
     roadEnd = buildDirections().roadEnd,
 ) {
-    const t = createI18n(language).getFixedT(null, ['directions', 'common']);
+    const t = createI18n(language).getFixedT<['directions', 'common']>(null, [
+        'directions',
+        'common',
+    ]);
     return describeStep(t, buildStep(step), roadEnd);
 }
 
