@@ -24,10 +24,15 @@ timeoutManager.setTimeoutProvider({
     clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
 });
 
-// The bottom sheet looks for a native scroll view, which the test renderer does not have.
+const TEST_ONLY_WARNINGS = [
+    // The bottom sheet looks for a native scroll view, which the test renderer does not have.
+    "Couldn't find the scrollable node handle id!",
+    // The Jest setup of @rnmapbox/maps lacks this event, which both native modules have.
+    'rnmapbox maps: CameraChanged is not supported',
+];
 const warn = console.warn;
 console.warn = (...values) => {
-    if (values[0] !== "Couldn't find the scrollable node handle id!") {
+    if (!TEST_ONLY_WARNINGS.includes(values[0])) {
         warn(...values);
     }
 };

@@ -1,0 +1,15 @@
+import { createTestServices } from '../../test/createTestServices';
+import { createServices } from '../services/services';
+import { updateFilters } from './filters';
+
+test('filters survive a restart', async () => {
+    const { services, adapters } = createTestServices();
+    await services.storeRestored;
+    services.store.dispatch(updateFilters({ categories: ['kota'] }));
+    await services.keyValues.getItem('filters');
+
+    const restarted = createServices(adapters);
+    await restarted.storeRestored;
+
+    expect(restarted.store.getState().filters.categories).toEqual(['kota']);
+});
