@@ -124,5 +124,6 @@ def stage_records(connection: Connection, records: Iterable[SourceRecord]) -> St
 
     for table, batch in batches.items():
         copy_rows(connection, table.staging_name, table.columns, batch)
+        connection.execute(text(f"CREATE UNIQUE INDEX ON {table.staging_name} (source_id)"))
         connection.execute(text(f"ANALYZE {table.staging_name} (source_id)"))
     return result

@@ -28,6 +28,8 @@ class MapRecord(Base):
     provider_name: Mapped[str] = mapped_column(ForeignKey(Provider.name))
     source_id: Mapped[str]
     name: Mapped[str]
+    # For keyword search: `name` in lower case, without diacritics and punctuation.
+    folded_name: Mapped[str] = mapped_column(Computed("fold_name(name)"), deferred=True)
     lat: Mapped[float]
     lon: Mapped[float]
     position: Mapped[shapely.Point] = mapped_column(

@@ -22,6 +22,7 @@ class FieldReader:
         self.column_names = column_names
         self.indexes = mapping.find_columns(column_names)
         self.defaults = {field: str(value) for field, value in mapping.defaults.items()}
+        self.present_fields = {*self.indexes, *self.defaults}
         self.translations = {
             field: {normalize_value(source): str(target) for source, target in values.items()}
             for field, values in mapping.values.items()
@@ -31,7 +32,7 @@ class FieldReader:
         }
 
     def has_field(self, field: FieldName) -> bool:
-        return field in self.indexes or field in self.defaults
+        return field in self.present_fields
 
     def require_field(self, field: FieldName) -> None:
         if not self.has_field(field):
@@ -72,6 +73,8 @@ class FieldReader:
     def read_optional(
         self, row: Row, field: FieldName, parse: Callable[[str], ValueT]
     ) -> ValueT | None:
+        if field not in self.present_fields:
+            return None
         text = self.get_cell(row, field)
         if field in self.translations:
             text = self.translations[field].get(normalize_value(text), text)
