@@ -6,7 +6,11 @@ import {
 } from '@tanstack/react-query';
 
 import type { PlaceDetail, RouteDetail } from '../api/types';
-import type { MapRepository, SourceRead } from '../services/repository/mapRepository';
+import {
+    type MapRepository,
+    recoverFromStorage,
+    type SourceRead,
+} from '../services/repository/mapRepository';
 import { useGuestServices } from './services';
 
 // A good connection answers sooner, so its screens do not render twice.
@@ -46,6 +50,9 @@ export async function readStoredFirst<Data>(
     const timer = setTimeout(() => void showStoredData(), STORED_DATA_DELAY_MS);
     try {
         return await read(repository);
+    } catch (error) {
+        // One of several calls can fail for want of stored records while the others have some.
+        return await recoverFromStorage(repository, read, error);
     } finally {
         clearTimeout(timer);
     }

@@ -1,5 +1,20 @@
-import type { OfflineAdapters } from '../../src/services/offline/offlineServices';
+import { createMapboxTilePacks } from '../../src/native/mapboxTilePacks';
+import { createObservable, type MutableObservable } from '../../src/services/observable';
+import { createFakeOfflineManager } from './mapboxOfflineManager';
+import type { TileRegions } from './mapboxOfflineModule';
 
-export function createFakeOfflineAdapters(): OfflineAdapters {
-    return {};
+/** The real Mapbox adapter over a fake manager. Pass the earlier `regions` for a restart. */
+export function createFakeOfflineAdapters(regions?: MutableObservable<TileRegions>) {
+    const mapbox = createFakeOfflineManager(regions);
+    const freeDiskBytes = createObservable(32e9);
+    return {
+        mapbox,
+        freeDiskBytes,
+        getFreeDiskBytes: freeDiskBytes.getValue,
+        tilePacks: createMapboxTilePacks({
+            manager: mapbox.manager,
+            styleUrl: 'mapbox://styles/mapbox/outdoors-v12',
+            initialize: async () => undefined,
+        }),
+    };
 }

@@ -1,4 +1,5 @@
 import { type ApiClient, readData } from '../../api/client';
+import { isTransientError } from '../../api/errors';
 import type {
     Page,
     PlaceDetail,
@@ -33,6 +34,19 @@ export type SourceRead<Data> = (source: MapSource) => Promise<Data>;
 export interface MapRepository extends MapSource {
     /** Runs `read` on stored data alone. Resolves to undefined when that finds no record. */
     readStored<Data>(read: SourceRead<Data>): Promise<Data | undefined>;
+}
+
+/** Answers `read` from stored data when `error` is transient. Rethrows it when none is stored. */
+export async function recoverFromStorage<Data>(
+    repository: MapRepository,
+    read: SourceRead<Data>,
+    error: unknown,
+): Promise<Data> {
+    const data = isTransientError(error) ? await repository.readStored(read) : undefined;
+    if (data === undefined) {
+        throw error;
+    }
+    return data;
 }
 
 export function createOnlineRepository(api: ApiClient): MapRepository {
