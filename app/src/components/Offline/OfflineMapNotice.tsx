@@ -1,7 +1,49 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Viewport } from '../../domain/camera';
+import { containsPosition, getBoundsCenter } from '../../domain/geometry';
+import { useIsOnline } from '../../providers/services';
+import { useShowOnMap } from '../Shell/useShowOnMap';
+import { ActionMenu } from '../ui/ActionMenu';
+import { StatusPill } from '../ui/StatusPill';
+import { useUsableAreas } from './useAreas';
 
-export function OfflineMapNotice(_props: { viewport: Viewport | null }): ReactElement | null {
-    return null;
+/** Shown offline while the middle of the map is outside every area. It leads to an area. */
+export function OfflineMapNotice({ viewport }: { viewport: Viewport | null }): ReactElement | null {
+    const { t } = useTranslation('offline');
+    const isOnline = useIsOnline();
+    const areas = useUsableAreas();
+    const showOnMap = useShowOnMap();
+    const [isChoosing, setIsChoosing] = useState(false);
+
+    const center = viewport && getBoundsCenter(viewport.bounds);
+    if (isOnline || !center || areas.some(({ bounds }) => containsPosition(bounds, center))) {
+        return null;
+    }
+    if (areas.length === 0) {
+        return <StatusPill icon="map-marker-off-outline" label={t('notDownloaded')} />;
+    }
+    return (
+        <>
+            <StatusPill
+                icon="map-marker-off-outline"
+                label={t('goToArea')}
+                onPress={() =>
+                    areas.length > 1 ? setIsChoosing(true) : showOnMap(areas[0].bounds)
+                }
+            />
+            {isChoosing && (
+                <ActionMenu
+                    title={t('chooseArea')}
+                    actions={areas.map(({ name, bounds }) => ({
+                        label: name,
+                        icon: 'map-check-outline',
+                        onPress: () => showOnMap(bounds),
+                    }))}
+                    onDismiss={() => setIsChoosing(false)}
+                />
+            )}
+        </>
+    );
 }

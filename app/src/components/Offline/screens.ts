@@ -1,1 +1,3 @@
-export const offlineScreens = {};
+import { AddAreaScreen } from './AddAreaScreen';
+
+export const offlineScreens = { AddArea: AddAreaScreen };
