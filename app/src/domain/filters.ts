@@ -95,3 +95,12 @@ export function toggleCategory(filters: Filters, category: MapCategory): Filters
         routeTypes: filters.routeTypes.filter((type) => getRouteCategory(type) !== category),
     };
 }
+
+/** Switching off the last route type of a category switches the category off too. */
+export function toggleRouteType(filters: Filters, type: RouteType): Filters {
+    return {
+        ...filters,
+        categories: filters.categories.filter((category) => category !== getRouteCategory(type)),
+        routeTypes: toggleItem(filters.routeTypes, type),
+    };
+}

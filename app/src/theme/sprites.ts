@@ -4,6 +4,7 @@
  */
 
 import type { Category } from '../api/types';
+import { MAP_CATEGORIES } from '../domain/categories';
 import { CATEGORY_COLORS, LIGHT_COLORS, MAP_COLORS } from './colors';
 import { CATEGORY_GLYPHS, type Glyph, GLYPH_STROKE_WIDTH } from './glyphs';
 
@@ -38,8 +39,19 @@ const MARKER_SPRITES = Object.entries(CATEGORY_GLYPHS).map(
     ],
 );
 
+export const RING_SPRITE_SIZE = 48;
+
+// The upper right quarter of a cluster's ring. The map rotates it to the other three.
+const RING_SPRITES = MAP_CATEGORIES.map((category): [string, Sprite] => [
+    `ring-${category}`,
+    {
+        size: RING_SPRITE_SIZE,
+        artwork: `<path d="M23.8 3.8A20.2 20.2 0 0 1 44.2 24.2" fill="none" stroke="${CATEGORY_COLORS[category]}" stroke-width="4"/>`,
+    },
+]);
+
 export const SPRITES: Record<string, Sprite> = {
-    ...Object.fromEntries(MARKER_SPRITES),
+    ...Object.fromEntries([...MARKER_SPRITES, ...RING_SPRITES]),
     start: drawMarker(LIGHT_COLORS.positive, { fill: 'M8 5.5 19 12 8 18.5z' }),
     finish: drawMarker(LIGHT_COLORS.chrome, {
         stroke: 'M6.5 4v17',

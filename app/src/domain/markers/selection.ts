@@ -1,7 +1,8 @@
 /** Applies filters to marker tiles. */
 
+import type { MapCategory } from '../categories';
 import { type Filters, getSelectedKinds } from '../filters';
-import { getBoundsAround, getDistanceM } from '../geometry';
+import { getBoundsAround } from '../geometry';
 import {
     getNoFlag,
     getTileBox,
@@ -12,7 +13,7 @@ import {
     type MarkerTile,
     readMarker,
 } from './tile';
-import { intersectBoxes, overlapsBox, toPosition, toWorldBox, type WorldBox } from './worldUnits';
+import { createDistanceMeasure, intersectBoxes, overlapsBox, toWorldBox, type WorldBox } from './worldUnits';
 
 /** The markers of one kind in one tile that match: the first `count` entries of `indexes`. */
 export type MatchVisitor = (
@@ -64,6 +65,8 @@ export function visitMatches(
           )
         : box;
     const { left, right } = area;
+    const measureDistanceM = near && createDistanceMeasure(near);
+    const radiusM = (near?.radiusKm ?? 0) * 1000;
 
     let indexes = new Int32Array(0);
     for (const tile of tiles.filter((tile) => overlapsBox(getTileBox(tile), area))) {
@@ -81,8 +84,7 @@ export function visitMatches(
                     if (
                         x >= left &&
                         x < right &&
-                        (!near ||
-                            getDistanceM(near, toPosition(x, ys[index])) <= near.radiusKm * 1000)
+                        (!measureDistanceM || measureDistanceM(x, ys[index]) <= radiusM)
                     ) {
                         indexes[count++] = index;
                     }
@@ -95,19 +97,27 @@ export function visitMatches(
     }
 }
 
-export interface MarkerCounts {
-    placeCount: number;
-    routeCount: number;
+export function countMatches(tiles: readonly MarkerTile[], filters: Filters, box: WorldBox): number {
+    let totalCount = 0;
+    visitMatches(tiles, filters, box, (_columns, _kind, _indexes, count) => (totalCount += count));
+    return totalCount;
 }
 
-export function countMatches(
+/** Returns how many markers `filters` hides only because an attribute is not known. */
+export function countUnknown(tiles: readonly MarkerTile[], filters: Filters, box: WorldBox): number {
+    const countWith = (includeUnknown: boolean): number => countMatches(tiles, { ...filters, includeUnknown }, box);
+    return filters.attributes.length > 0 ? countWith(true) - countWith(false) : 0;
+}
+
+export function countByCategory(
     tiles: readonly MarkerTile[],
     filters: Filters,
     box: WorldBox,
-): MarkerCounts {
-    const counts = { placeCount: 0, routeCount: 0 };
+): Map<MapCategory, number> {
+    const counts = new Map<MapCategory, number>();
     visitMatches(tiles, filters, box, (_columns, kind, _indexes, count) => {
-        counts[MARKER_KINDS[kind].routeType ? 'routeCount' : 'placeCount'] += count;
+        const { category } = MARKER_KINDS[kind];
+        counts.set(category, (counts.get(category) ?? 0) + count);
     });
     return counts;
 }

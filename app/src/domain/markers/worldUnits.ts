@@ -1,9 +1,15 @@
 /** The integer Web Mercator coordinates in which markers are stored. */
 
-import type { Bounds, Position } from '../geometry';
+import { type Bounds, EARTH_RADIUS_M, type Position } from '../geometry';
 import { getWorldSize, projectLat, projectLon, unprojectX, unprojectY } from '../mercator';
 
 export const WORLD_UNITS = 2 ** 24;
+const RADIANS_PER_UNIT = (2 * Math.PI) / WORLD_UNITS;
+
+export interface WorldPoint {
+    x: number;
+    y: number;
+}
 
 /** `left` and `top` are inclusive; `right` and `bottom` are exclusive. */
 export interface WorldBox {
@@ -23,7 +29,7 @@ export function toPosition(x: number, y: number): Position {
     return { lat: unprojectY(y / WORLD_UNITS), lon: unprojectX(x / WORLD_UNITS) };
 }
 
-export function toWorldPoint({ lat, lon }: Position): { x: number; y: number } {
+export function toWorldPoint({ lat, lon }: Position): WorldPoint {
     return {
         x: Math.round(projectLon(lon) * WORLD_UNITS),
         y: Math.round(projectLat(lat) * WORLD_UNITS),
@@ -80,5 +86,22 @@ export function snapBox({ left, top, right, bottom }: WorldBox, step: number): W
         top: Math.floor(top / step) * step,
         right: Math.ceil(right / step) * step,
         bottom: Math.ceil(bottom / step) * step,
+    };
+}
+
+export function containsPoint(box: WorldBox, { x, y }: WorldPoint): boolean {
+    return x >= box.left && x < box.right && y >= box.top && y < box.bottom;
+}
+
+/** Returns a function that measures great-circle metres from `origin`, without unprojecting. */
+export function createDistanceMeasure(origin: Position): (x: number, y: number) => number {
+    const { asin, cosh, sin, sinh, sqrt } = Math;
+    const { x: originX, y: originY } = toWorldPoint(origin);
+    const originScale = cosh(Math.PI - originY * RADIANS_PER_UNIT);
+    return (x, y) => {
+        const east = sin(((x - originX) * RADIANS_PER_UNIT) / 2);
+        const north = sinh(((y - originY) * RADIANS_PER_UNIT) / 2);
+        const scale = originScale * cosh(Math.PI - y * RADIANS_PER_UNIT);
+        return 2 * EARTH_RADIUS_M * asin(sqrt((east * east + north * north) / scale));
     };
 }

@@ -1,3 +1,117 @@
 import { defineMessages } from '../defineMessages';
 
-export const map = defineMessages({ en: {}, fi: {}, sv: {} });
+export const map = defineMessages({
+    en: {
+        searchLabel: 'Search places and routes',
+        searchHint: 'Lean-to by a lake near Kuopio',
+        filters: 'Filters',
+        activeFilters: 'Filters, {{count}} on',
+        offline: 'Offline',
+        showUnknown: 'Show {{count, number}} hidden as not known',
+        hideUnknown: 'Hide those not known',
+        loading: 'Loading places…',
+        inView_one: '{{count, number}} place in view',
+        inView_other: '{{count, number}} places in view',
+        atLeastInView: 'At least {{count, number}} in view',
+        noneInView: 'No places in view',
+        notLoaded: 'Places not loaded',
+        placesHere: '{{count, number}} places at this spot',
+        showList: 'List',
+        showMap: 'Map',
+        empty: {
+            title: 'Nothing marked here',
+            move: 'Zoom out or move the map to find places.',
+            showFinland: 'Show all of Finland',
+            filteredTitle: 'Nothing here matches',
+            filtered: 'Zoom out, or use fewer filters.',
+            resetFilters: 'Reset filters',
+            offline: 'The places of this area will appear once you have a connection.',
+        },
+        locate: {
+            label: 'Locate me',
+            deniedTitle: 'Tuvalle cannot see where you are',
+            deniedInSettings:
+                'Allow location for Tuvalle in Settings to see yourself on the map and how far each place is. You can browse the map without it.',
+            deniedInBrowser:
+                'Allow location for this site in your browser to see yourself on the map and how far each place is.',
+            notNow: 'Not now',
+            unavailable: 'No position yet. Check that location is on, and try under open sky.',
+        },
+    },
+    fi: {
+        searchLabel: 'Hae kohteita ja reittejä',
+        searchHint: 'Laavu järven rannalla Kuopiossa',
+        filters: 'Suodattimet',
+        activeFilters: 'Suodattimet, {{count}} käytössä',
+        offline: 'Ei yhteyttä',
+        showUnknown: 'Näytä {{count, number}}, joista ei tietoa',
+        hideUnknown: 'Piilota ne, joista ei tietoa',
+        loading: 'Ladataan kohteita…',
+        inView_one: '{{count, number}} kohde näkyvissä',
+        inView_other: '{{count, number}} kohdetta näkyvissä',
+        atLeastInView: 'Ainakin {{count, number}} näkyvissä',
+        noneInView: 'Ei kohteita näkyvissä',
+        notLoaded: 'Kohteita ei ole ladattu',
+        placesHere: '{{count, number}} kohdetta samassa paikassa',
+        showList: 'Lista',
+        showMap: 'Kartta',
+        empty: {
+            title: 'Täällä ei ole kohteita',
+            move: 'Loitonna tai siirrä karttaa.',
+            showFinland: 'Näytä koko Suomi',
+            filteredTitle: 'Täällä ei ole sopivia kohteita',
+            filtered: 'Loitonna karttaa tai vähennä suodattimia.',
+            resetFilters: 'Tyhjennä suodattimet',
+            offline: 'Tämän alueen kohteet tulevat näkyviin, kun saat yhteyden.',
+        },
+        locate: {
+            label: 'Näytä sijaintini',
+            deniedTitle: 'Tuvalle ei näe sijaintiasi',
+            deniedInSettings:
+                'Salli sijainti asetuksista, niin näet itsesi kartalla ja matkan kohteisiin. Karttaa voi selata ilmankin.',
+            deniedInBrowser:
+                'Salli sijainti tälle sivustolle selaimessa, niin näet itsesi kartalla ja matkan kohteisiin.',
+            notNow: 'Ei nyt',
+            unavailable:
+                'Sijaintia ei löytynyt. Tarkista, että paikannus on päällä, ja kokeile avoimella paikalla.',
+        },
+    },
+    sv: {
+        searchLabel: 'Sök platser och leder',
+        searchHint: 'Vindskydd vid en sjö nära Vasa',
+        filters: 'Filter',
+        activeFilters: 'Filter, {{count}} på',
+        offline: 'Offline',
+        showUnknown: 'Visa {{count, number}} utan uppgift',
+        hideUnknown: 'Dölj dem utan uppgift',
+        loading: 'Laddar platser…',
+        inView_one: '{{count, number}} plats i vyn',
+        inView_other: '{{count, number}} platser i vyn',
+        atLeastInView: 'Minst {{count, number}} i vyn',
+        noneInView: 'Inga platser i vyn',
+        notLoaded: 'Platserna har inte laddats',
+        placesHere: '{{count, number}} platser på samma ställe',
+        showList: 'Lista',
+        showMap: 'Karta',
+        empty: {
+            title: 'Här finns inga platser',
+            move: 'Zooma ut eller flytta kartan.',
+            showFinland: 'Visa hela Finland',
+            filteredTitle: 'Inget här passar',
+            filtered: 'Zooma ut eller använd färre filter.',
+            resetFilters: 'Rensa filtren',
+            offline: 'Områdets platser visas när du får kontakt med nätet.',
+        },
+        locate: {
+            label: 'Visa var jag är',
+            deniedTitle: 'Tuvalle ser inte var du är',
+            deniedInSettings:
+                'Tillåt platsåtkomst i inställningarna, så ser du dig själv på kartan och avståndet till varje plats. Kartan fungerar också utan.',
+            deniedInBrowser:
+                'Tillåt platsåtkomst för sidan i webbläsaren, så ser du dig själv på kartan och avståndet till varje plats.',
+            notNow: 'Inte nu',
+            unavailable:
+                'Ingen position ännu. Kontrollera att platstjänsterna är på och försök på en öppen plats.',
+        },
+    },
+});

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { readData } from '../../api/client';
 import { ApiError } from '../../api/errors';
 import type { Schemas } from '../../api/types';
+import { ROUTE_TYPES } from '../../domain/categories';
 import { EMPTY_FILTERS } from '../../domain/filters';
 import type { Bounds } from '../../domain/geometry';
-import { countMatches, findMatches, type MarkerCounts } from '../../domain/markers/selection';
+import { countMatches, findMatches } from '../../domain/markers/selection';
 import {
     getTileBox,
     type Marker,
@@ -21,6 +22,7 @@ import { createTileStore } from './tileStore';
 
 export type Dataset = Schemas['Dataset'];
 
+const ONLY_ROUTES = { ...EMPTY_FILTERS, routeTypes: [...ROUTE_TYPES] };
 const DATASET_KEY = 'dataset';
 const datasetSchema: z.ZodType<Dataset> = z.object({
     version: z.string(),
@@ -45,7 +47,7 @@ export interface MarkerService {
     /** Downloads and stores the tiles of `bounds` that are missing or outdated. */
     loadTiles(bounds: Bounds, signal?: AbortSignal): Promise<void>;
     /** Reads the tiles on the device, with no request. */
-    countMarkers(bounds: Bounds): Promise<MarkerCounts>;
+    countMarkers(bounds: Bounds): Promise<{ placeCount: number; routeCount: number }>;
     /** Reads the tiles on the device, with no request. */
     findMarkers(bounds: Bounds): Promise<Marker[]>;
 }
@@ -129,8 +131,11 @@ export function createMarkerService(
         tiles: restoreOnSubscribe(tileStore.tiles),
         refreshDataset,
         loadTiles,
-        countMarkers: async (bounds) =>
-            countMatches(await readTiles(), EMPTY_FILTERS, toWorldBox(bounds)),
+        countMarkers: async (bounds) => {
+            const [tiles, box] = [await readTiles(), toWorldBox(bounds)];
+            const routeCount = countMatches(tiles, ONLY_ROUTES, box);
+            return { placeCount: countMatches(tiles, EMPTY_FILTERS, box) - routeCount, routeCount };
+        },
         findMarkers: async (bounds) =>
             findMatches(await readTiles(), EMPTY_FILTERS, toWorldBox(bounds)),
     };

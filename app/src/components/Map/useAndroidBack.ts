@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's back button calls `onBack`. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+    const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
+    const handleBack = useEffectEvent(onBack);
+    useEffect(() => {
+        if (!isActive) {
+            return undefined;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            handleBack();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isActive]);
+}
