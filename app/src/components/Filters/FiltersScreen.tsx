@@ -67,7 +67,9 @@ export function FiltersScreen(): ReactElement {
                     )}
                     <Button
                         label={resultLabel}
-                        onPress={() => navigation.navigate('Home', { screen: 'Map' }, { pop: true })}
+                        onPress={() =>
+                            navigation.navigate('Home', { screen: 'Map' }, { pop: true })
+                        }
                     />
                 </>
             }

@@ -11,7 +11,12 @@ interface RemovableChipProps {
     onRemove: () => void;
 }
 
-export function RemovableChip({ icon, label, surface, onRemove }: RemovableChipProps): ReactElement {
+export function RemovableChip({
+    icon,
+    label,
+    surface,
+    onRemove,
+}: RemovableChipProps): ReactElement {
     const { t } = useTranslation('filters');
     return (
         <Chip

@@ -23,7 +23,12 @@ interface ChooserSheetProps {
 }
 
 /** Lists the markers that cover each other at one spot. */
-export function ChooserSheet({ tiles, groups, onChoose, onClose }: ChooserSheetProps): ReactElement {
+export function ChooserSheet({
+    tiles,
+    groups,
+    onChoose,
+    onClose,
+}: ChooserSheetProps): ReactElement {
     const { t } = useTranslation(['map', 'common']);
     useAndroidBack(onClose);
     return (
@@ -45,6 +50,11 @@ export function ChooserSheet({ tiles, groups, onChoose, onClose }: ChooserSheetP
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', paddingLeft: PAGE_MARGIN, paddingRight: 8 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: PAGE_MARGIN,
+        paddingRight: 8,
+    },
     title: { flex: 1 },
 });

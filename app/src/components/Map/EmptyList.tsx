@@ -39,7 +39,11 @@ export function EmptyList({ markers, onShowFinland }: EmptyListProps): ReactElem
     }
     if (countActiveFilters(filters) === 0) {
         return (
-            <EmptyState icon="map-search-outline" title={t('empty.title')} message={t('empty.move')}>
+            <EmptyState
+                icon="map-search-outline"
+                title={t('empty.title')}
+                message={t('empty.move')}
+            >
                 <Button label={t('empty.showFinland')} onPress={onShowFinland} />
             </EmptyState>
         );

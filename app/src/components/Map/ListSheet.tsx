@@ -66,7 +66,9 @@ export function ListSheet({
                     tiles={tiles}
                     groups={groupsInView}
                     center={center}
-                    onPress={(marker, record) => (record ? openRecord(record) : onOpenMarker(marker))}
+                    onPress={(marker, record) =>
+                        record ? openRecord(record) : onOpenMarker(marker)
+                    }
                 />
             );
         }
@@ -101,7 +103,12 @@ export function ListSheet({
                     {titles[status]}
                 </Text>
                 {status === 'incomplete' && isOnline && !isExpanded ? (
-                    <Button label={t('common:retry')} icon="refresh" variant="text" onPress={retry} />
+                    <Button
+                        label={t('common:retry')}
+                        icon="refresh"
+                        variant="text"
+                        onPress={retry}
+                    />
                 ) : (
                     !isPanel && (
                         <Button

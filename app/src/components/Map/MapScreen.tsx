@@ -110,7 +110,9 @@ export function MapScreen(): ReactElement {
         <View style={styles.screen} onLayout={handleScreenLayout}>
             <MapCanvas
                 ref={mapRef}
-                initialView={restoredCamera ? { camera: restoredCamera } : { bounds: FINLAND_BOUNDS }}
+                initialView={
+                    restoredCamera ? { camera: restoredCamera } : { bounds: FINLAND_BOUNDS }
+                }
                 overlays={overlays}
                 insets={insets}
                 onCameraChange={handleCameraChange}

@@ -84,6 +84,10 @@ export function MarkerList({ tiles, groups, center, onPress }: MarkerListProps):
 }
 
 const useStyles = createStyles((colors) => ({
-    row: { marginHorizontal: 8, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+    row: {
+        marginHorizontal: 8,
+        borderTopWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.border,
+    },
     unnamedRow: { minHeight: 72, paddingHorizontal: 12, borderRadius: RADIUS },
 }));

@@ -120,7 +120,11 @@ export const ROUTE_LINE_LAYERS: OverlayLayer[] = [
 
 function buildAreaLayers(id: string, color: string, fillOpacity: number): OverlayLayer[] {
     return [
-        { id: `${id}-fill`, type: 'fill', paint: { 'fill-color': color, 'fill-opacity': fillOpacity } },
+        {
+            id: `${id}-fill`,
+            type: 'fill',
+            paint: { 'fill-color': color, 'fill-opacity': fillOpacity },
+        },
         {
             id: `${id}-outline`,
             type: 'line',

@@ -1,4 +1,10 @@
-import { keepPreviousData, useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+    keepPreviousData,
+    useQueries,
+    useQuery,
+    type UseQueryOptions,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { MarkerGroup } from '../../domain/markers/clustering';

@@ -55,4 +55,3 @@ export function useVisibleMarkers(
     );
     return { ...markerTiles, groups, groupsInView, hiddenUnknownCount };
 }
-

@@ -120,8 +120,12 @@ export function clusterMarkers(
     filters: Filters,
     region: Region,
 ): MarkerGroup[] {
-    const isIndividual = region.zoom >= MIN_INDIVIDUAL_ZOOM && countMatches(tiles, filters, region) <= MAX_INDIVIDUAL_MARKERS;
-    return isIndividual ? groupByCoordinate(findMatches(tiles, filters, region)) : buildClusters(tiles, filters, region);
+    const isIndividual =
+        region.zoom >= MIN_INDIVIDUAL_ZOOM &&
+        countMatches(tiles, filters, region) <= MAX_INDIVIDUAL_MARKERS;
+    return isIndividual
+        ? groupByCoordinate(findMatches(tiles, filters, region))
+        : buildClusters(tiles, filters, region);
 }
 
 export function sumCounts(groups: readonly { count: number }[]): number {

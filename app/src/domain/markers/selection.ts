@@ -13,7 +13,13 @@ import {
     type MarkerTile,
     readMarker,
 } from './tile';
-import { createDistanceMeasure, intersectBoxes, overlapsBox, toWorldBox, type WorldBox } from './worldUnits';
+import {
+    createDistanceMeasure,
+    intersectBoxes,
+    overlapsBox,
+    toWorldBox,
+    type WorldBox,
+} from './worldUnits';
 
 /** The markers of one kind in one tile that match: the first `count` entries of `indexes`. */
 export type MatchVisitor = (
@@ -97,15 +103,24 @@ export function visitMatches(
     }
 }
 
-export function countMatches(tiles: readonly MarkerTile[], filters: Filters, box: WorldBox): number {
+export function countMatches(
+    tiles: readonly MarkerTile[],
+    filters: Filters,
+    box: WorldBox,
+): number {
     let totalCount = 0;
     visitMatches(tiles, filters, box, (_columns, _kind, _indexes, count) => (totalCount += count));
     return totalCount;
 }
 
 /** Returns how many markers `filters` hides only because an attribute is not known. */
-export function countUnknown(tiles: readonly MarkerTile[], filters: Filters, box: WorldBox): number {
-    const countWith = (includeUnknown: boolean): number => countMatches(tiles, { ...filters, includeUnknown }, box);
+export function countUnknown(
+    tiles: readonly MarkerTile[],
+    filters: Filters,
+    box: WorldBox,
+): number {
+    const countWith = (includeUnknown: boolean): number =>
+        countMatches(tiles, { ...filters, includeUnknown }, box);
     return filters.attributes.length > 0 ? countWith(true) - countWith(false) : 0;
 }
 

@@ -34,7 +34,11 @@ export function getUncoveredBox(viewport: Viewport, insets: MapInsets): WorldBox
 }
 
 /** Whether a marker at `position` is certain to show whole between `insets`. */
-export function isClearOfInsets(position: Position, viewport: Viewport, insets: MapInsets): boolean {
+export function isClearOfInsets(
+    position: Position,
+    viewport: Viewport,
+    insets: MapInsets,
+): boolean {
     const margin = CLEARANCE_PT * getUnitsPerPoint(viewport.zoom);
     const clearBox = expandBox(getUncoveredBox(viewport, insets), -margin);
     return viewport.heading === 0 && containsPoint(clearBox, toWorldPoint(position));
