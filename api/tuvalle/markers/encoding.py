@@ -29,8 +29,9 @@ MARKER_KINDS: list[Category | RouteType] = [
 # Bit N of the flags is "yes" for the Nth `Attribute`, and bit NO_FLAGS_SHIFT + N is "no".
 NO_FLAGS_SHIFT = 8
 CLOSED_FLAG = 1 << 16
+NEEDS_KEY_FLAG = 1 << 17
 # 0 is not known; otherwise 1 + the index in `AccessType`.
-ACCESS_TYPE_SHIFT = 17
+ACCESS_TYPE_SHIFT = 18
 
 # A row as PostgreSQL's `int4send` and `float8send` write it.
 MARKER_DTYPE = np.dtype(

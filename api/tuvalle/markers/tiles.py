@@ -15,6 +15,7 @@ from tuvalle.markers.encoding import (
     CLOSED_FLAG,
     MARKER_DTYPE,
     MARKER_KINDS,
+    NEEDS_KEY_FLAG,
     NO_FLAGS_SHIFT,
     EncodedTile,
     encode_tiles,
@@ -36,6 +37,7 @@ def build_flags(model: type[MapRecord]) -> ColumnElement[int]:
             yes_flag = 1 << index
             terms.append(case((column, yes_flag), (~column, yes_flag << NO_FLAGS_SHIFT), else_=0))
     if model is Place:
+        terms.append(case((Place.keys_info != "", NEEDS_KEY_FLAG), else_=0))
         codes = {value: code << ACCESS_TYPE_SHIFT for code, value in enumerate(AccessType, 1)}
         terms.append(case(codes, value=Place.access_type, else_=0))
     return reduce(add, terms)

@@ -17,7 +17,8 @@ const BYTES_PER_VALUE = 4;
 const COLUMN_COUNT = 4;
 const NO_FLAGS_SHIFT = 8;
 const CLOSED_FLAG = 1 << 16;
-const ACCESS_TYPE_SHIFT = 17;
+const NEEDS_KEY_FLAG = 1 << 17;
+const ACCESS_TYPE_SHIFT = 18;
 const ACCESS_TYPES = [null, 'open', 'day_use', 'reservation'] as const;
 
 interface MarkerKind {
@@ -50,6 +51,7 @@ export interface Marker extends MarkerKind, Position, Record<Attribute, boolean 
     /** A place's id, or a route's when `routeType` is set. */
     id: string;
     temporarilyClosed: boolean;
+    needsKey: boolean;
     accessType: Schemas['AccessType'] | null;
 }
 
@@ -132,6 +134,7 @@ export function readMarker(columns: MarkerColumns, kind: number, index: number):
         lit: readAttribute('lit'),
         nearWater: readAttribute('nearWater'),
         temporarilyClosed: (flags & CLOSED_FLAG) !== 0,
+        needsKey: (flags & NEEDS_KEY_FLAG) !== 0,
         accessType: ACCESS_TYPES[flags >> ACCESS_TYPE_SHIFT],
     };
 }
