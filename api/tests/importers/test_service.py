@@ -10,7 +10,9 @@ from tests.importers.support import (
 )
 from tuvalle.importers.errors import ImportFailedError
 from tuvalle.importers.records import ProviderRecord, SkippedRecord, SourceNotice
-from tuvalle.importers.service import RecordCounts, import_records
+from tuvalle.importers.service import RecordCounts, import_records, synchronize_table
+from tuvalle.importers.staging import PLACES, stage_records
+from tuvalle.importers.transaction import begin_import
 from tuvalle.places.enums import Source
 
 # `xmin` changes whenever PostgreSQL writes the row, even with equal values.
@@ -119,6 +121,18 @@ def test_failure_in_the_source_changes_nothing(engine):
         write_records(engine, read_failing_source())
 
     assert list_visible(engine) == ["old"]
+
+
+def test_map_is_unchanged_and_readable_until_the_commit(engine, client):
+    write_records(engine, [build_place()])
+
+    with begin_import(engine, ProviderRecord("town", Source.OWNER), is_dry_run=False) as connection:
+        staged = stage_records(connection, [build_place(name="Uusi nimi")])
+        synchronize_table(connection, PLACES, "town", staged, allow_mass_retirement=False)
+
+        assert client.get("/places").json()["items"][0]["name"] == "Niittylahden laavu"
+
+    assert client.get("/places").json()["items"][0]["name"] == "Uusi nimi"
 
 
 def test_refused_routes_roll_back_the_places(engine):

@@ -1,5 +1,7 @@
 import pytest
+import shapely
 
+from tests.importers.files.support import write_layer
 from tests.importers.support import (
     build_feature,
     build_place,
@@ -9,6 +11,7 @@ from tests.importers.support import (
     write_geojson,
     write_records,
 )
+from tuvalle.importers.files.layers import ReadOptions, read_rows_in_batches
 
 # Its northern shore is at latitude 62.9, where `north_m` is 0.
 LAKE = build_feature("Polygon", [build_square(27.69, 62.88, 0.02)])
@@ -99,3 +102,26 @@ def test_refuses_a_file_without_polygons(run_import, tmp_path):
 
     assert result.exit_code == 1
     assert "no polygon in Finland" in result.output
+
+
+@pytest.fixture
+def land_cover_path(tmp_path):
+    path = tmp_path / "land_cover.gpkg"
+    squares = [shapely.box(500_000, y, 500_100, y + 100) for y in range(6_900_000, 6_905_000, 1000)]
+    for layer in ("lakes", "fields"):
+        write_layer(path, {"class": [1] * 5}, squares, crs="EPSG:3067", layer=layer)
+    return path
+
+
+def test_refuses_to_take_every_layer_for_water(run_import, land_cover_path):
+    result = run_import("water", land_cover_path)
+
+    assert result.exit_code == 1
+    assert "['lakes', 'fields']; name one with --layer" in result.output
+
+
+@pytest.mark.parametrize("batch_size", [2, 5])
+def test_reads_each_row_of_the_named_layer_once(land_cover_path, batch_size):
+    rows = read_rows_in_batches(land_cover_path, ReadOptions(layer_name="lakes"), batch_size)
+
+    assert [row.location for row in rows] == ["row 1", "row 2", "row 3", "row 4", "row 5"]

@@ -52,6 +52,7 @@ Credit = Annotated[str | None, typer.Option(help="The credit line that the app s
 Crs = Annotated[
     str | None, typer.Option(help="Overrides the file's coordinate system, e.g. EPSG:3067.")
 ]
+LayerName = Annotated[str | None, typer.Option(help="Read only this layer or sheet.")]
 DryRun = Annotated[bool, typer.Option("--dry-run", help="Print the summary and change nothing.")]
 AllowMassRetirement = Annotated[
     bool,
@@ -92,6 +93,7 @@ def run_import_file(
     ] = None,
     credit: Credit = None,
     crs: Crs = None,
+    layer: LayerName = None,
     encoding: Annotated[
         str | None,
         typer.Option(callback=validate_encoding, help="For text that is not UTF-8."),
@@ -102,7 +104,7 @@ def run_import_file(
     """Import places and routes from GeoJSON, GPX, KML, KMZ, GeoPackage, Shapefile, CSV or XLSX."""
     with console.exit_on_import_failure():
         field_mapping = load_mapping(mapping) if mapping else FieldMapping()
-    file_source = FileSource(path, field_mapping, ReadOptions(crs, encoding))
+    file_source = FileSource(path, field_mapping, ReadOptions(crs, encoding, layer))
     provider_record = ProviderRecord(provider, source, credit)
     run_record_import(provider_record, file_source.read_records, dry_run, allow_mass_retirement)
 
@@ -150,6 +152,7 @@ def run_import_water(
     provider: ProviderName = "water",
     credit: Credit = None,
     crs: Crs = None,
+    layer: LayerName = None,
     dry_run: DryRun = False,
     allow_mass_retirement: AllowMassRetirement = False,
 ) -> None:
@@ -161,8 +164,10 @@ def run_import_water(
         summary = import_water(
             engine,
             ProviderRecord(provider, Source.REGISTRY, credit),
-            path.stem,
-            read_water_polygons(path, ReadOptions(crs), progress, skipped_records),
+            f"{path.stem}:{layer}" if layer else path.stem,
+            read_water_polygons(
+                path, ReadOptions(crs, layer_name=layer), progress, skipped_records
+            ),
             is_dry_run=dry_run,
             allow_mass_retirement=allow_mass_retirement,
         )

@@ -9,8 +9,8 @@ from rich.progress import Progress
 from sqlalchemy import Connection, Engine, text
 
 from tuvalle.geometry import FINLAND_SRID, encode_geometry
-from tuvalle.importers.errors import ImportFailedError, InvalidRecordError
-from tuvalle.importers.files.layers import ReadOptions, read_vector_layers
+from tuvalle.importers.errors import ImportFailedError
+from tuvalle.importers.files.layers import ReadOptions, read_rows_in_batches
 from tuvalle.importers.finland import FINLAND_OUTLINE, build_outside_error
 from tuvalle.importers.records import ProviderRecord, SkippedRecord
 from tuvalle.importers.staging import copy_rows
@@ -19,6 +19,7 @@ from tuvalle.importers.transaction import begin_import
 
 # Saimaa has hundreds of thousands of vertices; small pieces keep each distance test fast.
 MAX_PIECE_VERTICES = 128
+BATCH_SIZE = 5000
 
 
 @dataclass(frozen=True)
@@ -33,22 +34,16 @@ def read_water_polygons(
     path: Path, options: ReadOptions, progress: Progress, skipped_records: list[SkippedRecord]
 ) -> Iterator[shapely.Geometry]:
     """Yield the file's polygons, and append its other rows to `skipped_records`."""
-    for layer in read_vector_layers(path, options):
-        for row in progress.track(layer.rows, layer.row_count, description="Reading water"):
-            error = None
-            if (
-                row.geometry is None
-                or row.geometry.is_empty
-                or shapely.get_dimensions(row.geometry) < 2
-            ):
-                error = InvalidRecordError("geometry", "is not a polygon")
-            elif not FINLAND_OUTLINE.intersects(row.geometry.envelope):
-                lon, lat = shapely.get_coordinates(row.geometry)[0]
-                error = build_outside_error("geometry", lat, lon)
-            if error:
-                skipped_records.append(SkippedRecord(row.location, str(error)))
-            else:
-                yield row.geometry
+    rows = read_rows_in_batches(path, options, BATCH_SIZE)
+    for location, _, geometry in progress.track(rows, description="Reading water"):
+        if geometry is None or geometry.is_empty or shapely.get_dimensions(geometry) < 2:
+            skipped_records.append(SkippedRecord(location, "field 'geometry': is not a polygon"))
+        elif not FINLAND_OUTLINE.intersects(geometry.envelope):
+            lon, lat = shapely.get_coordinates(geometry)[0]
+            error = build_outside_error("geometry", lat, lon)
+            skipped_records.append(SkippedRecord(location, str(error)))
+        else:
+            yield geometry
 
 
 def import_water(

@@ -1,5 +1,6 @@
 """Reads a vector file through GDAL into rows of text and WGS84 geometries."""
 
+import itertools
 import math
 import warnings
 from collections.abc import Iterable, Iterator, Sequence
@@ -41,9 +42,11 @@ class Layer:
 
 @dataclass(frozen=True)
 class ReadOptions:
-    # Each overrides what the file declares.
+    # These two override what the file declares.
     crs: str | None = None
     encoding: str | None = None
+    # None reads every layer.
+    layer_name: str | None = None
 
 
 @contextmanager
@@ -92,7 +95,9 @@ def format_cell(value: object) -> str:
     return "" if value is None else str(value).strip()
 
 
-def list_layer_names(path: Path) -> Sequence[str | None]:
+def list_layer_names(path: Path, options: ReadOptions) -> Sequence[str | None]:
+    if options.layer_name:
+        return [options.layer_name]
     suffix = path.suffix.lower()
     # GDAL would parse the whole file once more, only to list its single layer.
     if suffix in GEOJSON_SUFFIXES:
@@ -124,7 +129,14 @@ def find_feature_id_name(path: Path, layer_name: str | None, feature_ids: Any) -
     return "id" if layer_name is None and not is_numbered_by_gdal else None
 
 
-def read_layer(path: Path, layer_name: str | None, options: ReadOptions, prefix: str) -> Layer:
+def read_layer(
+    path: Path,
+    layer_name: str | None,
+    options: ReadOptions,
+    location_prefix: str = "",
+    offset: int = 0,
+    limit: int | None = None,
+) -> Layer:
     open_options = GPX_OPEN_OPTIONS if path.suffix.lower() == ".gpx" else {}
     try:
         with translate_gdal_errors(path):
@@ -132,6 +144,8 @@ def read_layer(path: Path, layer_name: str | None, options: ReadOptions, prefix:
                 path,
                 layer=layer_name,
                 encoding=options.encoding,
+                skip_features=offset,
+                max_features=limit,
                 return_fids=True,
                 datetime_as_string=True,
                 **open_options,
@@ -154,15 +168,29 @@ def read_layer(path: Path, layer_name: str | None, options: ReadOptions, prefix:
         geometries, *(column.tolist() for column in named_columns.values()), strict=True
     )
     rows = (
-        Row(f"{prefix}row {number}", [format_cell(value) for value in values], geometry)
-        for number, (geometry, *values) in enumerate(value_rows, start=1)
+        Row(f"{location_prefix}row {number}", [format_cell(value) for value in values], geometry)
+        for number, (geometry, *values) in enumerate(value_rows, start=offset + 1)
     )
     return Layer(list(named_columns), rows, len(geometries))
 
 
 def read_vector_layers(path: Path, options: ReadOptions) -> Iterator[Layer]:
-    layer_names = list_layer_names(path)
+    layer_names = list_layer_names(path, options)
     for name in layer_names:
         layer = read_layer(path, name, options, f"layer {name!r} " if len(layer_names) > 1 else "")
         if layer.row_count:
             yield layer
+
+
+def read_rows_in_batches(path: Path, options: ReadOptions, batch_size: int) -> Iterator[Row]:
+    """Read the file's only layer, or the named one, without holding all of it in memory."""
+    layer_names = list_layer_names(path, options)
+    if len(layer_names) != 1:
+        raise ImportFailedError(f"{path.name} has the layers {layer_names}; name one with --layer")
+    # Each batch of GeoJSON would parse the file from its start.
+    limit = None if path.suffix.lower() in GEOJSON_SUFFIXES else batch_size
+    for offset in itertools.count(step=batch_size):
+        layer = read_layer(path, layer_names[0], options, offset=offset, limit=limit)
+        yield from layer.rows
+        if limit is None or layer.row_count < limit:
+            return

@@ -72,7 +72,7 @@ class FileSource:
         if suffix in CSV_SUFFIXES:
             yield read_csv_layer(self.path, self.mapping, self.options)
         elif suffix in WORKBOOK_SUFFIXES:
-            yield from read_workbook_layers(self.path, self.mapping)
+            yield from read_workbook_layers(self.path, self.mapping, self.options)
         else:
             yield from read_vector_layers(self.path, self.options)
 

@@ -62,12 +62,15 @@ def build_layer(table_rows: TableRows, header_index: int, prefix: str = "") -> L
     return Layer(header, rows, len(rows))
 
 
-def read_workbook_layers(path: Path, mapping: FieldMapping) -> Iterator[Layer]:
+def read_workbook_layers(
+    path: Path, mapping: FieldMapping, options: ReadOptions
+) -> Iterator[Layer]:
     """Yield each sheet that has a header. The others hold instructions or lists of choices."""
     sheets = {}
     pyogrio.set_gdal_config_options(WORKBOOK_OPTIONS)
     with translate_gdal_errors(path):
-        for name, _ in pyogrio.list_layers(path):
+        names = [options.layer_name] if options.layer_name else pyogrio.list_layers(path)[:, 0]
+        for name in names:
             *_, columns = pyogrio.raw.read(path, layer=name)
             rows = [[format_cell(cell) for cell in row] for row in zip(*columns, strict=True)]
             if (header_index := find_header_index(rows, mapping)) is not None:
