@@ -3,6 +3,7 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@tuvalle/app/src/domain/g
 import { getWorldSize } from '@tuvalle/app/src/domain/mercator';
 import { AttributionControl, Map as MapLibreMap, Marker, ScaleControl } from 'maplibre-gl';
 
+import { addMapboxLogo } from '../src/map/mapboxLogo';
 import { getElement } from './markup';
 import type { SharedFix } from './share';
 
@@ -39,6 +40,7 @@ export function createPositionMap(initialFix: SharedFix, label: string): Positio
     map.keyboard.disableRotation();
     map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
     map.addControl(new ScaleControl({ maxWidth: 80 }), 'bottom-left');
+    addMapboxLogo(map);
     // Tests and screenshots wait on this attribute.
     map.on('render', () => (container.dataset.isIdle = 'false'));
     map.on('idle', () => (container.dataset.isIdle = 'true'));

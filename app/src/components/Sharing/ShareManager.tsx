@@ -1,0 +1,109 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../providers/formatters';
+import { useIsOnline, useServices } from '../../providers/services';
+import { useAppSelector } from '../../store/hooks';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { ShareCard } from './ShareCard';
+import { type ShareDraft, ShareForm } from './ShareForm';
+import { SharingProblem } from './SharingProblem';
+import { useShares } from './useShares';
+import { useSharingPermission } from './useSharingPermission';
+
+const DEFAULT_DRAFT: ShareDraft = { durationHours: 4, label: '' };
+
+/** Shows the user's links, or the form while there are none or a new one is being drafted. */
+export function ShareManager({ uid }: { uid: string }): ReactElement {
+    const { t } = useTranslation(['sharing', 'common']);
+    const { formatError } = useFormatters();
+    const { sharing, playHaptic } = useServices();
+    const { shares, now } = useShares();
+    const { permission, requestPermission } = useSharingPermission();
+    const isOnline = useIsOnline();
+    const isBatteryMode = useAppSelector((state) => state.preferences.isBatteryMode);
+    const [draft, setDraft] = useState<ShareDraft | null>(null);
+    useDiscardGuard(!!draft?.label);
+
+    useQuery({
+        queryKey: ['shares', uid],
+        queryFn: () => sharing.refreshShares().then(() => null),
+        staleTime: 0,
+        meta: { isSilent: true },
+    });
+    const creation = useMutation({
+        mutationFn: async ({ durationHours, label }: ShareDraft) => {
+            if (await requestPermission()) {
+                await sharing.startShare(durationHours, label);
+                playHaptic('success');
+                setDraft(null);
+            }
+        },
+    });
+
+    const isSending = shares.some(({ status }) => status === 'sending');
+    const isRefused = permission === 'denied' || permission === 'blocked';
+
+    if (shares.length > 0 && !draft) {
+        const footer = (
+            <Button
+                variant="card"
+                icon="plus"
+                label={t('createAnother')}
+                onPress={() => setDraft(DEFAULT_DRAFT)}
+            />
+        );
+        return (
+            <Screen key="links" title={t('title')} footer={footer}>
+                <SharingProblem
+                    isPermissionMissing={isSending && (isRefused || permission === 'undetermined')}
+                    isSending={isSending}
+                />
+                <SectionTitle>{t('activeLinks')}</SectionTitle>
+                {shares.map((share) => (
+                    <ShareCard key={share.token} share={share} now={now} />
+                ))}
+                {isSending && (
+                    <Text variant="caption" color="secondaryText">
+                        {t(isBatteryMode ? 'uploadIntervalBatteryMode' : 'uploadInterval')}
+                    </Text>
+                )}
+            </Screen>
+        );
+    }
+
+    const error = creation.error && formatError(creation.error);
+    const footer = (
+        <>
+            {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('createOffline')} />}
+            {isOnline && error && <Notice tone="danger" icon="alert-circle-outline" message={error} />}
+            <Button
+                icon="link-variant"
+                label={t('create')}
+                isDisabled={!isOnline || permission === 'blocked'}
+                isLoading={creation.isPending}
+                onPress={() => creation.mutate(draft ?? DEFAULT_DRAFT)}
+            />
+            {shares.length > 0 && (
+                <Button variant="text" label={t('common:cancel')} onPress={() => setDraft(null)} />
+            )}
+        </>
+    );
+    return (
+        <Screen key="form" title={t('title')} footer={footer}>
+            <SharingProblem isPermissionMissing={isRefused} isSending={isSending} />
+            <ShareForm draft={draft ?? DEFAULT_DRAFT} onChange={setDraft} />
+            {permission === 'undetermined' && (
+                <Text variant="caption" color="secondaryText">
+                    {t('permission.hint')}
+                </Text>
+            )}
+        </Screen>
+    );
+}

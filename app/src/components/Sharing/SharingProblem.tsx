@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useObservable, useServices } from '../../providers/services';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface SharingProblemProps {
+    isPermissionMissing: boolean;
+    isSending: boolean;
+}
+
+/** What keeps the phone from sharing, with the way to Settings. */
+export function SharingProblem({
+    isPermissionMissing,
+    isSending,
+}: SharingProblemProps): ReactElement | null {
+    const { t } = useTranslation(['sharing', 'common']);
+    const { tracker, openSettings } = useServices();
+    const hasTaskFailed = useObservable(tracker.hasFailed) && isSending;
+    if (!isPermissionMissing && !hasTaskFailed) {
+        return null;
+    }
+    return (
+        <>
+            <Notice
+                tone="danger"
+                icon="map-marker-off-outline"
+                title={t(isPermissionMissing ? 'permission.blockedTitle' : 'taskFailed.title')}
+                message={t(isPermissionMissing ? 'permission.blockedMessage' : 'taskFailed.message')}
+            />
+            {openSettings && (
+                <Button
+                    variant="card"
+                    icon="cog-outline"
+                    label={t('common:openSettings')}
+                    onPress={openSettings}
+                />
+            )}
+        </>
+    );
+}
