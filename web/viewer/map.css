@@ -34,7 +34,11 @@
 }
 
 @media (prefers-color-scheme: dark) {
+    .maplibregl-map {
+        background: var(--nightShade);
+    }
+
     .maplibregl-canvas {
-        filter: brightness(0.6);
+        opacity: 0.55;
     }
 }

@@ -34,6 +34,8 @@ export function createPositionMap(initialFix: SharedFix, label: string): Positio
         maxPitch: 0,
         dragRotate: false,
         attributionControl: false,
+        // MapLibre's worker ignores the page's policy, and would send the token as its Referer.
+        transformRequest: (url) => ({ url, referrerPolicy: 'strict-origin' }),
         locale: { 'Map.Title': label },
     });
     map.touchZoomRotate.disableRotation();

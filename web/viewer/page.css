@@ -96,6 +96,11 @@ header > * {
     pointer-events: auto;
 }
 
+/* The browser draws the arrow at the edge of the padding box. */
+header > select {
+    border-right: 10px solid transparent;
+}
+
 .brand {
     display: flex;
     align-items: center;
@@ -125,6 +130,7 @@ header > * {
 }
 
 .empty p {
+    text-wrap: balance;
     color: var(--secondaryText);
 }
 

@@ -6,7 +6,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
 function formatAge(ageMs: number, { locale, justNow }: Messages): string {
-    const format = new Intl.RelativeTimeFormat(locale, { style: 'short' });
+    const format = new Intl.RelativeTimeFormat(locale);
     if (ageMs < MINUTE_MS) {
         return justNow;
     }

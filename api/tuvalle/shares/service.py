@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, Select, delete, select, update
 from sqlalchemy.orm import Session
 
 from tuvalle.errors import ApiError, NotFoundError
@@ -22,12 +22,12 @@ ENDED_SHARE_RETENTION = timedelta(days=30)
 UNKNOWN_SHARE_VIEW = ShareView(state=ShareState.STOPPED)
 
 
-def end_shares(session: Session, state: ShareState, *conditions: ColumnElement[bool]) -> None:
-    """Move the active shares that meet `conditions` to `state`, and erase what they held."""
+def end_shares(session: Session, state: ShareState, condition: ColumnElement[bool]) -> None:
+    """Move the active shares that meet `condition` to `state`, and erase what they held."""
     # Locking in one order keeps the purges of several workers from deadlocking.
     share_ids = (
         select(LocationShare.id)
-        .where(LocationShare.state == ShareState.ACTIVE, *conditions)
+        .where(LocationShare.state == ShareState.ACTIVE, condition)
         .order_by(LocationShare.id)
         .with_for_update()
     )
@@ -47,25 +47,27 @@ def end_shares(session: Session, state: ShareState, *conditions: ColumnElement[b
     )
 
 
-def expire_shares(session: Session, *conditions: ColumnElement[bool]) -> None:
-    is_due = LocationShare.expires_at <= datetime.now(UTC)
-    end_shares(session, ShareState.EXPIRED, is_due, *conditions)
-
-
 def purge_shares(session: Session) -> None:
-    expire_shares(session)
-    cutoff = datetime.now(UTC) - ENDED_SHARE_RETENTION
+    now = datetime.now(UTC)
+    end_shares(session, ShareState.EXPIRED, LocationShare.expires_at <= now)
+    cutoff = now - ENDED_SHARE_RETENTION
     session.execute(delete(LocationShare).where(LocationShare.ended_at < cutoff))
 
 
+def load_shares(session: Session, query: Select[LocationShare]) -> Sequence[LocationShare]:
+    """Return the shares of `query`, after expiring those that the purge has not reached yet."""
+    shares = session.scalars(query).all()
+    now = datetime.now(UTC)
+    if due_ids := [share.id for share in shares if share.expires_at and share.expires_at <= now]:
+        end_shares(session, ShareState.EXPIRED, LocationShare.id.in_(due_ids))
+        # Another worker may have ended one of them first, so the rows are read again.
+        return session.scalars(query.execution_options(populate_existing=True)).all()
+    return shares
+
+
 def list_active_shares(session: Session, owner_id: UUID) -> Sequence[LocationShare]:
-    is_owned = LocationShare.owner_id == owner_id
-    expire_shares(session, is_owned)
-    return session.scalars(
-        select(LocationShare)
-        .where(is_owned, LocationShare.state == ShareState.ACTIVE)
-        .order_by(LocationShare.started_at.desc())
-    ).all()
+    query = select(LocationShare).filter_by(owner_id=owner_id, state=ShareState.ACTIVE)
+    return load_shares(session, query.order_by(LocationShare.started_at.desc()))
 
 
 def create_share(session: Session, owner_id: UUID, body: ShareInput) -> LocationShare:
@@ -86,12 +88,11 @@ def create_share(session: Session, owner_id: UUID, body: ShareInput) -> Location
 
 
 def lock_owned_share(session: Session, owner_id: UUID, token: str) -> LocationShare:
-    """Return the share with its state brought up to date. Another owner's share is not found."""
+    """Another owner's share is not found."""
     if TOKEN_PATTERN.fullmatch(token):
-        conditions = (LocationShare.token == token, LocationShare.owner_id == owner_id)
-        expire_shares(session, *conditions)
-        if share := session.scalar(select(LocationShare).where(*conditions).with_for_update()):
-            return share
+        query = select(LocationShare).filter_by(token=token, owner_id=owner_id).with_for_update()
+        if shares := load_shares(session, query):
+            return shares[0]
     raise NotFoundError("The account has no share with this token")
 
 
@@ -116,9 +117,8 @@ def stop_share(session: Session, owner_id: UUID, token: str) -> None:
 def load_share_views(session: Session, tokens: Collection[str]) -> dict[str, ShareView]:
     """Return a view for each of `tokens`, known or not."""
     is_requested = LocationShare.token.in_(list(filter(TOKEN_PATTERN.fullmatch, tokens)))
-    expire_shares(session, is_requested)
     views = dict.fromkeys(tokens, UNKNOWN_SHARE_VIEW)
-    for share in session.scalars(select(LocationShare).where(is_requested)):
+    for share in load_shares(session, select(LocationShare).where(is_requested)):
         is_active = share.state == ShareState.ACTIVE
         views[share.token] = (
             ShareView.model_validate(share) if is_active else ShareView(state=share.state)
