@@ -1,7 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type WebSocketRoute } from '@playwright/test';
 
-import { createApiShare, getViewerHeading, POSITION_TEXT, waitForViewerMap } from './support/sharing';
+import {
+    createApiShare,
+    getViewerHeading,
+    POSITION_TEXT,
+    waitForViewerMap,
+} from './support/sharing';
 
 const MAP_FILES = '**/viewer/map*';
 

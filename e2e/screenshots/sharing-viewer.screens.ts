@@ -22,7 +22,9 @@ for (const { name, ...options } of VARIANTS) {
             mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
             async function capture(status: string, pictureName = status) {
                 await expect(page.locator('body')).toHaveAttribute('data-status', status);
-                await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${pictureName}-${name}.png`) });
+                await page.screenshot({
+                    path: path.join(OUTPUT_DIRECTORY, `${pictureName}-${name}.png`),
+                });
             }
             const share = await createApiShare();
 

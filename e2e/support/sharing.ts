@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../app/src/api/types';
+import { createTestEmail, TEST_LOGIN_CODE } from './account';
 import { API_URL } from './environment';
 import { expect, type Phone } from './phone';
 
@@ -19,9 +18,9 @@ export function sendRequest(method: string, path: string, sessionToken: string, 
 
 /** Creates an account and a share of one hour through the API, in place of a phone. */
 export async function createApiShare() {
-    const email = `${randomUUID()}@example.com`;
+    const email = createTestEmail();
     await sendRequest('POST', '/auth/codes', '', { email });
-    const grant = await sendRequest('POST', '/auth/sessions', '', { email, code: '123456' });
+    const grant = await sendRequest('POST', '/auth/sessions', '', { email, code: TEST_LOGIN_CODE });
     const { token: sessionToken } = await grant.json();
     const response = await sendRequest('POST', '/shares', sessionToken, { durationHours: 1 });
     const { token, url }: Schemas['OwnedShare'] = await response.json();

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../providers/formatters';
-import { useIsOnline, useServices } from '../../providers/services';
+import { useIsOnline, useObservable, useServices } from '../../providers/services';
 import { useAppSelector } from '../../store/hooks';
+import { useRequireAccount } from '../Account/useRequireAccount';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -21,11 +23,14 @@ const DEFAULT_DRAFT: ShareDraft = { durationHours: 4, label: '' };
 
 /** Shows the user's links, or the form while there are none or a new one is being drafted. */
 export function ShareManager({ uid }: { uid: string }): ReactElement {
-    const { t } = useTranslation(['sharing', 'common']);
+    const { t } = useTranslation(['sharing', 'common', 'account']);
     const { formatError } = useFormatters();
-    const { sharing, playHaptic } = useServices();
+    const navigation = useNavigation();
+    const { sharing, session, playHaptic } = useServices();
+    const isSessionExpired = useObservable(session.isExpired);
     const { shares, now } = useShares();
     const { permission, requestPermission } = useSharingPermission();
+    const requireAccount = useRequireAccount();
     const isOnline = useIsOnline();
     const isBatteryMode = useAppSelector((state) => state.preferences.isBatteryMode);
     const [draft, setDraft] = useState<ShareDraft | null>(null);
@@ -34,6 +39,7 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
     useQuery({
         queryKey: ['shares', uid],
         queryFn: () => sharing.refreshShares().then(() => null),
+        enabled: isOnline && !isSessionExpired,
         staleTime: 0,
         meta: { isSilent: true },
     });
@@ -65,6 +71,19 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
                     isPermissionMissing={isSending && (isRefused || permission === 'undetermined')}
                     isSending={isSending}
                 />
+                {isSessionExpired && (
+                    <>
+                        <Notice
+                            tone="danger"
+                            icon="account-alert-outline"
+                            message={t('errors.share_session_expired')}
+                        />
+                        <Button
+                            label={t('account:signIn')}
+                            onPress={() => navigation.navigate('SignIn', { reason: 'expired' })}
+                        />
+                    </>
+                )}
                 <SectionTitle>{t('activeLinks')}</SectionTitle>
                 {shares.map((share) => (
                     <ShareCard key={share.token} share={share} now={now} />
@@ -81,14 +100,20 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
     const error = creation.error && formatError(creation.error);
     const footer = (
         <>
-            {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('createOffline')} />}
-            {isOnline && error && <Notice tone="danger" icon="alert-circle-outline" message={error} />}
+            {!isOnline && (
+                <Notice tone="warning" icon="cloud-off-outline" message={t('createOffline')} />
+            )}
+            {isOnline && error && (
+                <Notice tone="danger" icon="alert-circle-outline" message={error} />
+            )}
             <Button
                 icon="link-variant"
                 label={t('create')}
                 isDisabled={!isOnline || permission === 'blocked'}
                 isLoading={creation.isPending}
-                onPress={() => creation.mutate(draft ?? DEFAULT_DRAFT)}
+                onPress={() =>
+                    requireAccount('sharing', () => creation.mutate(draft ?? DEFAULT_DRAFT))
+                }
             />
             {shares.length > 0 && (
                 <Button variant="text" label={t('common:cancel')} onPress={() => setDraft(null)} />

@@ -27,7 +27,9 @@ export function SharingProblem({
                 tone="danger"
                 icon="map-marker-off-outline"
                 title={t(isPermissionMissing ? 'permission.blockedTitle' : 'taskFailed.title')}
-                message={t(isPermissionMissing ? 'permission.blockedMessage' : 'taskFailed.message')}
+                message={t(
+                    isPermissionMissing ? 'permission.blockedMessage' : 'taskFailed.message',
+                )}
             />
             {openSettings && (
                 <Button

@@ -18,19 +18,30 @@ export function UploadStatus({ share, now }: { share: Share; now: number }): Rea
     const isOnline = useIsOnline();
     const isBatteryMode = useAppSelector((state) => state.preferences.isBatteryMode);
     const title =
-        lastUploadAt === null ? t('noUpload') : t('lastUpload', { time: formatMoment(lastUploadAt) });
+        lastUploadAt === null
+            ? t('noUpload')
+            : t('lastUpload', { time: formatMoment(lastUploadAt) });
 
     if (status === 'remote') {
         return <Notice tone="warning" icon="cellphone" title={title} message={t('remote')} />;
     }
     if (!isOnline) {
-        return <Notice tone="warning" icon="cloud-off-outline" title={title} message={t('offline')} />;
+        return (
+            <Notice tone="warning" icon="cloud-off-outline" title={title} message={t('offline')} />
+        );
     }
     if (lastUploadAt === null) {
         return <Notice tone="warning" icon="crosshairs-question" title={title} />;
     }
     if (now - lastUploadAt > OVERDUE_INTERVAL_COUNT * getUploadIntervalMs(isBatteryMode)) {
-        return <Notice tone="warning" icon="clock-alert-outline" title={title} message={t('delayed')} />;
+        return (
+            <Notice
+                tone="warning"
+                icon="clock-alert-outline"
+                title={title}
+                message={t('delayed')}
+            />
+        );
     }
     return <Notice tone="positive" icon="check-circle-outline" title={title} />;
 }

@@ -63,13 +63,13 @@ export const sharing = defineMessages({
             title: 'Your position is not being sent',
             message: 'The phone did not start location updates. Check that location is turned on.',
         },
-        sessionExpired: 'Sign in again to keep your links up to date or to close them.',
         notification: {
             title: 'Sharing your location',
             body: 'People with your link can see where you are.',
             channelName: 'Location sharing',
         },
         errors: {
+            share_session_expired: 'Sign in again to keep your links up to date or to close them.',
             share_limit: 'You can have 10 links at a time. Stop one first.',
             share_still_open:
                 'Your location link is still open. Connect to the network so that it can be closed first.',
@@ -137,13 +137,14 @@ export const sharing = defineMessages({
             title: 'Sijaintiasi ei lähetetä',
             message: 'Puhelin ei käynnistänyt paikannusta. Tarkista, että sijainti on päällä.',
         },
-        sessionExpired: 'Kirjaudu uudelleen, jotta linkkisi päivittyvät tai voit sulkea ne.',
         notification: {
             title: 'Sijaintiasi jaetaan',
             body: 'Linkin saaneet näkevät, missä olet.',
             channelName: 'Sijainnin jakaminen',
         },
         errors: {
+            share_session_expired:
+                'Kirjaudu uudelleen, jotta linkkisi päivittyvät tai voit sulkea ne.',
             share_limit: 'Linkkejä voi olla kerrallaan 10. Lopeta ensin jokin niistä.',
             share_still_open:
                 'Sijaintilinkkisi on yhä auki. Yhdistä verkkoon, jotta se voidaan ensin sulkea.',
@@ -211,13 +212,13 @@ export const sharing = defineMessages({
             title: 'Din position skickas inte',
             message: 'Telefonen startade inte positioneringen. Kontrollera att Plats är på.',
         },
-        sessionExpired: 'Logga in igen för att uppdatera eller stänga dina länkar.',
         notification: {
             title: 'Din position delas',
             body: 'De som har din länk ser var du är.',
             channelName: 'Positionsdelning',
         },
         errors: {
+            share_session_expired: 'Logga in igen för att uppdatera eller stänga dina länkar.',
             share_limit: 'Du kan ha 10 länkar åt gången. Avsluta en av dem först.',
             share_still_open:
                 'Din positionslänk är fortfarande öppen. Anslut till nätet så att den kan stängas först.',

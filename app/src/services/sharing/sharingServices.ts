@@ -29,7 +29,9 @@ export interface SharingServices {
 
 /** After a sign-out the phone could no longer close the link. */
 class ShareStillOpenError extends Error {
-    readonly code = 'share_still_open';
+    constructor(readonly code: 'share_still_open' | 'share_session_expired') {
+        super('The server has not confirmed every stop');
+    }
 }
 
 function toRemoteShare(share: Schemas['OwnedShare'], ownerUid: string): Share {
@@ -125,8 +127,13 @@ export function createSharingServices(
             const knownTokens = new Set([...earlierTokens, ...current.map(({ token }) => token)]);
             const keptShares = current
                 .filter(({ token }) => listedShares.has(token) || !earlierTokens.has(token))
-                .map((share) => (share.status === 'remote' && listedShares.get(share.token)) || share);
-            const newShares = [...listedShares.values()].filter(({ token }) => !knownTokens.has(token));
+                .map(
+                    (share) =>
+                        (share.status === 'remote' && listedShares.get(share.token)) || share,
+                );
+            const newShares = [...listedShares.values()].filter(
+                ({ token }) => !knownTokens.has(token),
+            );
             return [...keptShares, ...newShares];
         });
     }
@@ -137,7 +144,9 @@ export function createSharingServices(
         await Promise.all(shares.getValue().map(({ token }) => markStopping(token)));
         await delivery.sendPending();
         if (shares.getValue().length > 0) {
-            throw new ShareStillOpenError(`${shares.getValue().length} stops are unconfirmed`);
+            throw new ShareStillOpenError(
+                session.isExpired.getValue() ? 'share_session_expired' : 'share_still_open',
+            );
         }
     }
 
