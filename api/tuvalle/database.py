@@ -8,6 +8,9 @@ from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_S = 5
+# JIT compilation takes longer than the PostGIS queries that trigger it. The map's tables fit in
+# memory, where the default page cost makes the planner pass over faster index-only scans.
+PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1"
 
 
 class Base(DeclarativeBase):
@@ -34,6 +37,5 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
-        # JIT compilation takes longer than the PostGIS queries that trigger it.
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c jit=off"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": PLANNER_OPTIONS},
     )

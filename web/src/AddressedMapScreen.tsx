@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { MapScreen } from '@tuvalle/app/src/components/Map/MapScreen';
+import { MapScreen, type MapScreenParams } from '@tuvalle/app/src/components/Map/MapScreen';
 import { useAppSelector } from '@tuvalle/app/src/store/hooks';
 import { type ReactElement, useEffect } from 'react';
 
@@ -11,6 +11,14 @@ export function AddressedMapScreen(): ReactElement {
     const { params } = useRoute();
     const camera = useAppSelector((state) => state.camera);
     const filters = useAppSelector((state) => state.filters);
+
+    // Opening a place only replaces the address. A copy of the history entry lets Back close it.
+    const hasSelection = (params as MapScreenParams)?.placeId !== undefined;
+    useEffect(() => {
+        if (hasSelection && !new URLSearchParams(location.search).has('placeId')) {
+            history.pushState(history.state, '');
+        }
+    }, [hasSelection]);
 
     useEffect(() => {
         const expected = camera ? formatViewAddress({ camera, filters }) : {};
