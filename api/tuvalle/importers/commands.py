@@ -1,6 +1,5 @@
 """The `tuvalle import` commands for places, routes and water."""
 
-import codecs
 import re
 from collections.abc import Callable, Iterable
 from pathlib import Path
@@ -34,7 +33,7 @@ def validate_provider_name(name: str) -> str:
 
 def validate_encoding(encoding: str | None) -> str | None:
     try:
-        codecs.lookup(encoding or "utf-8")
+        "a".encode(encoding or "utf-8")
     except LookupError as error:
         raise typer.BadParameter(str(error)) from error
     return encoding

@@ -7,7 +7,7 @@ from typing import TypeVar
 
 import typer
 from rich.console import Console
-from rich.progress import BarColumn, Progress, TextColumn, TimeElapsedColumn
+from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
 from sqlalchemy.exc import DBAPIError
 
 from tuvalle.command_support import exit_with_error
@@ -27,7 +27,7 @@ def show_progress() -> Iterator[Progress]:
     with Progress(
         TextColumn("{task.description}", markup=False),
         BarColumn(),
-        TextColumn("{task.completed:,.0f}"),
+        TaskProgressColumn(show_speed=True),
         TimeElapsedColumn(),
         console=console,
         transient=True,
