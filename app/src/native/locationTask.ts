@@ -43,5 +43,3 @@ export const locationTaskAdapter: LocationTaskAdapter = {
         }
     },
 };
-
-export function defineLocationTask(_services: unknown): void {}

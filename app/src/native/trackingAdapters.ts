@@ -8,13 +8,12 @@ import { locationTaskAdapter } from './locationTask';
 import { createNotificationAdapter, VIBRATION_PATTERN_MS } from './notifications';
 
 async function readBattery(): Promise<BatteryState> {
-    const { batteryLevel, batteryState, lowPowerMode } = await Battery.getPowerStateAsync();
+    const { batteryLevel, batteryState } = await Battery.getPowerStateAsync();
     return {
         level: batteryLevel >= 0 ? batteryLevel : null,
         isCharging: [Battery.BatteryState.CHARGING, Battery.BatteryState.FULL].includes(
             batteryState,
         ),
-        isLowPowerMode: lowPowerMode,
     };
 }
 

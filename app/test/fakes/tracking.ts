@@ -75,7 +75,6 @@ export function createFakeTrackingAdapters(): FakeTrackingAdapters {
     const battery = createObservable<BatteryState>({
         level: 0.8,
         isCharging: false,
-        isLowPowerMode: false,
     });
     const vibrationCount = createObservable(0);
     return {

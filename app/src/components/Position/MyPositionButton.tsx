@@ -1,5 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function MyPositionButton(): ReactElement | null {
-    return null;
+import { IconButton } from '../ui/IconButton';
+
+export function MyPositionButton(): ReactElement {
+    const { t } = useTranslation('follow');
+    const navigation = useNavigation();
+    return (
+        <IconButton
+            icon="lifebuoy"
+            label={t('position.title')}
+            variant="map"
+            onPress={() => navigation.navigate('MyPosition')}
+        />
+    );
 }

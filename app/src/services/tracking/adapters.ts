@@ -45,7 +45,6 @@ export interface BatteryState {
     /** From 0 to 1, or null when the device does not report it. */
     level: number | null;
     isCharging: boolean;
-    isLowPowerMode: boolean;
 }
 
 export interface BrightnessAdapter {

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { getBearing, getCompassPoint } from '../../domain/geometry';
+import { useFormatters } from '../../providers/formatters';
+import { useObservable, useServices } from '../../providers/services';
+import type { FollowSession } from '../../services/tracking/following';
+import { useIsFixOutdated } from '../Position/useIsFixOutdated';
+import type { IconName } from '../ui/Icon';
+
+export interface FollowStatus {
+    tone: 'neutral' | 'positive' | 'warning' | 'danger';
+    title: string;
+    message?: string;
+    icon: IconName;
+    /** The direction to the route. */
+    bearing?: number;
+    onPress?: () => void;
+}
+
+/** Returns what most needs the user's attention, or null while all is well. */
+export function useFollowStatus({ route, state }: FollowSession): FollowStatus | null {
+    const { t } = useTranslation(['follow', 'common']);
+    const { formatDistance, formatTime } = useFormatters();
+    const { tracker, openSettings } = useServices();
+    const hasFailed = useObservable(tracker.hasFailed);
+    const isSignalLost = useIsFixOutdated(state?.fix ?? null);
+
+    if (state?.finishedAt) {
+        return {
+            tone: 'positive',
+            icon: 'flag-checkered',
+            title: t('finished'),
+            message: route.detail.name,
+        };
+    }
+    if (hasFailed) {
+        return {
+            tone: 'warning',
+            icon: 'crosshairs-off',
+            title: t('locationOff.title'),
+            message: t('locationOff.message'),
+            onPress: () => void openSettings?.(),
+        };
+    }
+    if (!state) {
+        return {
+            tone: 'neutral',
+            icon: 'crosshairs-question',
+            title: t('locating.title'),
+            message: t('locating.message'),
+        };
+    }
+    if (isSignalLost) {
+        const message = t('signalLost.message', { time: formatTime(state.fix.timestamp) });
+        return {
+            tone: 'warning',
+            icon: 'crosshairs-question',
+            title: t('signalLost.title'),
+            message,
+        };
+    }
+    if (state.deviation.status === 'onRoute') {
+        return null;
+    }
+    const bearing = getBearing(state.fix, state.nearest.position);
+    const message = t('wayToRoute', {
+        distance: formatDistance(state.nearest.offsetM),
+        toward: t(`common:compassToward.${getCompassPoint(bearing)}`),
+    });
+    return state.deviation.status === 'offRoute'
+        ? { tone: 'danger', icon: 'navigation', title: t('offRoute'), message, bearing }
+        : { tone: 'neutral', icon: 'navigation', title: t('approaching'), message, bearing };
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getBearing, getCompassPoint, getDistanceM, type Position } from '../../domain/geometry';
+import type { Marker } from '../../domain/markers/tile';
+import { useFormatters } from '../../providers/formatters';
+import { useServices } from '../../providers/services';
+import { useHeading } from '../../providers/useHeading';
+import { Compass } from '../Directions/Compass';
+import { Card } from '../ui/Card';
+import { CategoryBadge } from '../ui/CategoryBadge';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { SHELTER_RADIUS_M, useNearestShelter } from './useNearestShelter';
+
+export function NearestShelter({ from }: { from: Position }): ReactElement {
+    const { t } = useTranslation('follow');
+    const { formatDistance } = useFormatters();
+    const shelter = useNearestShelter(from);
+    return (
+        <>
+            <SectionTitle>{t('position.shelter')}</SectionTitle>
+            {shelter === undefined && <Skeleton rowCount={1} rowHeight={180} />}
+            {shelter === null && (
+                <Card>
+                    <Text color="secondaryText">
+                        {t('position.noShelter', { distance: formatDistance(SHELTER_RADIUS_M) })}
+                    </Text>
+                </Card>
+            )}
+            {shelter && <ShelterCard from={from} shelter={shelter} />}
+        </>
+    );
+}
+
+function ShelterCard({ from, shelter }: { from: Position; shelter: Marker }): ReactElement {
+    const { t } = useTranslation(['follow', 'common']);
+    const navigation = useNavigation();
+    const { repository } = useServices();
+    const { formatDistance } = useFormatters();
+    const heading = useHeading();
+    const bearing = getBearing(from, shelter);
+    const placeId = String(shelter.id);
+    // A marker has no name. Without a network or a downloaded area, its category stands in.
+    const { data: name } = useQuery({
+        queryKey: ['shelterName', placeId],
+        queryFn: ({ signal }) => repository.getPlace(placeId, signal).then((place) => place.name),
+        meta: { isSilent: true },
+    });
+    const category = t(`common:category.${shelter.category}`);
+    return (
+        <>
+            <Card style={styles.card}>
+                <ListRow
+                    leading={<CategoryBadge category={shelter.category} size={40} />}
+                    title={name ?? category}
+                    subtitle={name && category}
+                    trailing={<Icon name="chevron-right" color="secondaryText" />}
+                    onPress={() => navigation.navigate('PlaceDetail', { placeId })}
+                />
+                <Divider />
+                <View accessible testID="shelter-bearing" style={styles.bearing}>
+                    <Compass bearing={bearing} heading={heading ?? 0} />
+                    <View style={styles.texts}>
+                        <Text variant="display">{formatDistance(getDistanceM(from, shelter))}</Text>
+                        <Text variant="label">
+                            {t('position.bearing', {
+                                toward: t(`common:compassToward.${getCompassPoint(bearing)}`),
+                                degrees: Math.round(bearing) % 360,
+                            })}
+                        </Text>
+                    </View>
+                </View>
+            </Card>
+            <Text variant="caption" color="secondaryText">
+                {t('position.shelterHint')}
+            </Text>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingTop: 8, gap: 8 },
+    bearing: { paddingTop: 4, flexDirection: 'row', alignItems: 'center', gap: 16 },
+    texts: { flex: 1 },
+});

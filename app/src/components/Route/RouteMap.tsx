@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+
+import type { RouteDetail } from '../../api/types';
+import type { MapInsets } from '../../domain/camera';
+import { getBounds } from '../../domain/geometry';
+import { buildRouteLine, getPositionAt } from '../../domain/route/routeLine';
+import { useObservable } from '../../providers/services';
+import { useUserLocation } from '../../providers/useUserLocation';
+import type { OverlayLayer } from '../../services/mapView';
+import type { Observable } from '../../services/observable';
+import { LIGHT_COLORS, MAP_COLORS } from '../../theme/colors';
+import { buildFeature, buildFeatureCollection, buildPointFeature } from '../MapCanvas/features';
+import { buildCasedLineLayers } from '../MapCanvas/layers';
+import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
+import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
+import { useRouteMarkersOverlay } from './useRouteMarkersOverlay';
+
+const LINE_LAYERS = buildCasedLineLayers('route');
+const CURSOR_LAYERS: OverlayLayer[] = [
+    {
+        id: 'profile-cursor',
+        type: 'circle',
+        paint: {
+            'circle-color': LIGHT_COLORS.chrome,
+            'circle-radius': 8,
+            'circle-stroke-color': MAP_COLORS.halo,
+            'circle-stroke-width': 3,
+        },
+    },
+];
+
+interface RouteMapProps {
+    route: RouteDetail;
+    insets: MapInsets;
+    /** The distance along the route that the elevation profile points at. */
+    cursorM: Observable<number | null>;
+}
+
+export function RouteMap({ route, insets, cursorM }: RouteMapProps): ReactElement {
+    const { geometry, lengthM } = route;
+    const mapRef = useRef<MapController>(null);
+    const hasUserMoved = useRef(false);
+    const alongM = useObservable(cursorM);
+    const line = useMemo(() => buildRouteLine(geometry.coordinates, lengthM), [geometry, lengthM]);
+    const bounds = useMemo(() => getBounds(geometry.coordinates.flat()), [geometry]);
+    const lineData = useMemo(() => buildFeatureCollection([buildFeature(geometry)]), [geometry]);
+    const cursorData = useMemo(
+        () =>
+            buildFeatureCollection(
+                alongM === null ? [] : [buildPointFeature(getPositionAt(line, alongM))],
+            ),
+        [line, alongM],
+    );
+    const markersOverlay = useRouteMarkersOverlay(route);
+    const positionOverlay = usePositionOverlay(useUserLocation({ isWatching: true }).fix);
+
+    useEffect(() => {
+        if (!hasUserMoved.current) {
+            mapRef.current?.moveTo({ bounds });
+        }
+    }, [bounds, insets.bottom, insets.left]);
+
+    return (
+        <MapCanvas
+            ref={mapRef}
+            initialView={{ bounds }}
+            insets={insets}
+            onUserMove={() => (hasUserMoved.current = true)}
+            overlays={[
+                { id: 'route', data: lineData, layers: LINE_LAYERS },
+                markersOverlay,
+                positionOverlay,
+                { id: 'profile-cursor', data: cursorData, layers: CURSOR_LAYERS },
+            ]}
+        />
+    );
+}
