@@ -6,6 +6,7 @@ import { invalidatePlaceContent } from '../../providers/contentQueries';
 import { useIsOnline, useObservable, useServices } from '../../providers/services';
 import { useIsForeground } from '../../providers/useIsForeground';
 import { useAppSelector } from '../../store/hooks';
+import { useSavedLists } from '../Lists/useSavedLists';
 
 const FLUSH_INTERVAL_MS = 30_000;
 
@@ -17,6 +18,9 @@ export function useAccountEffects(): void {
     const isOnline = useIsOnline();
     const isForeground = useIsForeground();
     const hasWaitingItems = useObservable(outbox.items).some(({ errorCode }) => !errorCode);
+
+    // Keeps the offline copy current for a user who never opens the Saved tab.
+    useSavedLists();
 
     useEffect(() => {
         if (isForeground && isOnline) {

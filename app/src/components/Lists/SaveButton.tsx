@@ -1,8 +1,28 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function SaveButton(_props: {
-    itemType: 'place' | 'route';
-    itemId: string;
-}): ReactElement | null {
-    return null;
+import { useObservable, useServices } from '../../providers/services';
+import { containsItem, type ItemKey } from '../../services/lists/listService';
+import { useRequireAccount } from '../Account/useRequireAccount';
+import { IconButton } from '../ui/IconButton';
+import { SaveDialog } from './SaveDialog';
+
+export function SaveButton(item: ItemKey): ReactElement {
+    const { t } = useTranslation('lists');
+    const requireAccount = useRequireAccount();
+    const lists = useObservable(useServices().savedLists.lists);
+    const [isOpen, setIsOpen] = useState(false);
+    const isSaved = lists.some((list) => containsItem(list, item));
+    return (
+        <>
+            <IconButton
+                icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+                label={t(isSaved ? 'savedChange' : 'saveToList')}
+                variant="filled"
+                isActive={isSaved}
+                onPress={() => requireAccount('lists', () => setIsOpen(true))}
+            />
+            {isOpen && <SaveDialog item={item} onClose={() => setIsOpen(false)} />}
+        </>
+    );
 }

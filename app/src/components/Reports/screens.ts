@@ -1,3 +1,4 @@
+import { ReportPinScreen } from './ReportPinScreen';
 import { ReportScreen } from './ReportScreen';
 
-export const reportScreens = { Report: ReportScreen };
+export const reportScreens = { Report: ReportScreen, ReportPin: ReportPinScreen };

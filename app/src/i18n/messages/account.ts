@@ -83,6 +83,35 @@ export const account = defineMessages({
             confirm: 'Delete for good',
             done: 'Your account has been deleted',
         },
+        credits: {
+            title: 'Data and credits',
+            gaps: {
+                title: 'Some huts may be missing',
+                message:
+                    'Huts and lean-tos inside national parks may be missing from the map. Check the park’s own information at luontoon.fi before you rely on one.',
+            },
+            records: 'Places and routes',
+            retrieved: 'Retrieved {{date}}',
+            notLoaded: 'The sources are listed once the map has loaded.',
+            providers: {
+                lipas: 'Sports facilities: Lipas.fi, Finnish Supervisory Agency, CC BY 4.0',
+                sample: 'Sample data. These places do not exist.',
+                openstreetmap: 'Roads: © OpenStreetMap contributors, ODbL',
+            },
+            baseMap: 'Map and place names',
+            mapbox: {
+                title: '© Mapbox',
+                subtitle: 'Base map',
+            },
+            openStreetMap: {
+                title: '© OpenStreetMap contributors',
+                subtitle: 'Map data, ODbL',
+            },
+            placeNames: {
+                title: 'Statistics Finland and GeoNames',
+                subtitle: 'Municipalities and regions, CC BY 4.0',
+            },
+        },
         errors: {
             unauthorized: 'Please sign in again.',
             code_wrong: 'That is not the right code. Check the newest e-mail.',
@@ -174,6 +203,35 @@ export const account = defineMessages({
             confirm: 'Poista pysyvästi',
             done: 'Tilisi on poistettu',
         },
+        credits: {
+            title: 'Aineistot ja lähteet',
+            gaps: {
+                title: 'Tupia voi puuttua',
+                message:
+                    'Kansallispuistojen tupia ja laavuja voi puuttua kartalta. Tarkista puiston omat tiedot osoitteesta luontoon.fi ennen retkeä.',
+            },
+            records: 'Kohteet ja reitit',
+            retrieved: 'Haettu {{date}}',
+            notLoaded: 'Lähteet näkyvät, kun kartta on latautunut.',
+            providers: {
+                lipas: 'Liikuntapaikat: Lipas.fi, Lupa- ja valvontavirasto, CC BY 4.0',
+                sample: 'Esimerkkiaineisto. Kohteet eivät ole todellisia.',
+                openstreetmap: 'Tiet: © OpenStreetMapin tekijät, ODbL',
+            },
+            baseMap: 'Kartta ja paikannimet',
+            mapbox: {
+                title: '© Mapbox',
+                subtitle: 'Taustakartta',
+            },
+            openStreetMap: {
+                title: '© OpenStreetMapin tekijät',
+                subtitle: 'Kartta-aineisto, ODbL',
+            },
+            placeNames: {
+                title: 'Tilastokeskus ja GeoNames',
+                subtitle: 'Kunnat ja maakunnat, CC BY 4.0',
+            },
+        },
         errors: {
             unauthorized: 'Kirjaudu uudelleen.',
             code_wrong: 'Koodi ei täsmää. Tarkista uusin viesti.',
@@ -264,6 +322,35 @@ export const account = defineMessages({
                 'Dina listor, omdömen, foton och offlineområden raderas, och platsdelningen avslutas genast. Det går inte att ångra.',
             confirm: 'Radera för gott',
             done: 'Ditt konto har raderats',
+        },
+        credits: {
+            title: 'Data och källor',
+            gaps: {
+                title: 'Stugor kan saknas',
+                message:
+                    'Stugor och vindskydd i nationalparkerna kan saknas på kartan. Kontrollera parkens egna uppgifter på luontoon.fi före turen.',
+            },
+            records: 'Platser och leder',
+            retrieved: 'Hämtat {{date}}',
+            notLoaded: 'Källorna visas när kartan har laddats.',
+            providers: {
+                lipas: 'Idrottsplatser: Lipas.fi, Tillstånds- och tillsynsverket, CC BY 4.0',
+                sample: 'Exempeldata. Platserna finns inte på riktigt.',
+                openstreetmap: 'Vägar: © OpenStreetMaps bidragsgivare, ODbL',
+            },
+            baseMap: 'Karta och ortnamn',
+            mapbox: {
+                title: '© Mapbox',
+                subtitle: 'Bakgrundskarta',
+            },
+            openStreetMap: {
+                title: '© OpenStreetMaps bidragsgivare',
+                subtitle: 'Kartdata, ODbL',
+            },
+            placeNames: {
+                title: 'Statistikcentralen och GeoNames',
+                subtitle: 'Kommuner och landskap, CC BY 4.0',
+            },
         },
         errors: {
             unauthorized: 'Logga in på nytt.',

@@ -1,0 +1,3 @@
+import { CreditsScreen } from './CreditsScreen';
+
+export const creditsScreens = { Credits: CreditsScreen };

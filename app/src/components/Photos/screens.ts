@@ -1,0 +1,3 @@
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const photoScreens = { PhotoViewer: PhotoViewerScreen };
