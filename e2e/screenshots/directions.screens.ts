@@ -1,21 +1,29 @@
+import type { Page, PlaceSummary } from '../../app/src/api/types';
+import type { Directions } from '../../app/src/services/directions/directionsService';
 import { failDirections, findLeanToWithAccessPoint, typeOrigin } from '../support/directions';
-import { runSql } from '../support/environment';
-import { expect } from '../support/phone';
+import { expect, fetchJson } from '../support/phone';
 import { test } from './capture';
+
+async function findIslandPlaceId() {
+    const { items } = await fetchJson<Page<PlaceSummary>>('/places?near=62.8,27.93&radiusKm=15');
+    for (const { id, lat, lon } of items) {
+        const path = `/directions?from=62.89,27.68&to=${lat},${lon}`;
+        if ((await fetchJson<Directions>(path)).crossesWater) {
+            return id;
+        }
+    }
+    throw new Error('No sample place within 15 km of 62.8,27.93 lies across water');
+}
 
 test('directions', async ({ phone, capture }) => {
     await phone.navigate('Directions', { placeId: (await findLeanToWithAccessPoint()).id });
-    await expect(phone.getText(/on foot/)).toBeVisible({ timeout: 40_000 });
+    await expect(phone.getText(/on foot/)).toBeVisible();
     await capture('overview');
     await phone.getText(/on foot/).click();
     await capture('walk');
 
-    // The nearest place to a point in the open water of Kallavesi is on an island.
-    const placeId = runSql(
-        'SELECT id FROM places ORDER BY position <-> ST_Point(27.93, 62.8, 4326)::geography LIMIT 1',
-    );
-    await phone.navigate('Directions', { placeId });
-    await expect(phone.getText(/by car/)).toBeVisible();
+    await phone.navigate('Directions', { placeId: await findIslandPlaceId() });
+    await expect(phone.getText(/^Water lies/)).toBeVisible();
     await capture('island');
     await phone.page.mouse.move(195, 482);
     await phone.page.mouse.down();
@@ -43,9 +51,7 @@ test('directions-unavailable', async ({ phone, capture }) => {
     await phone.page.route('**/directions?*', () => undefined);
     await phone.navigate('Directions', { placeId });
     await capture('loading');
-    await phone.launch();
     await failDirections(phone);
-    await phone.navigate('Directions', { placeId });
     await expect(phone.getText('No driving directions')).toBeVisible();
     await capture('failed');
     await phone.setConnection('airplane');

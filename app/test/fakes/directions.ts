@@ -5,8 +5,8 @@ import type {
 } from '../../src/services/directions/directionsService';
 
 const TOWNS = [
-    { name: 'Kuopio', municipalityName: 'Kuopio', lat: 62.8924, lon: 27.677 },
-    { name: 'Kuortane', municipalityName: 'Kuortane', lat: 62.8069, lon: 23.5069 },
+    { name: 'Kuopio', municipalityName: null, region: 'Pohjois-Savo', lat: 62.8924, lon: 27.677 },
+    { name: 'Kuortane', municipalityName: null, region: null, lat: 62.8069, lon: 23.5069 },
 ];
 
 export function buildStep(overrides: Partial<DirectionsStep> = {}): DirectionsStep {
@@ -55,6 +55,8 @@ export function buildDirections(overrides: Partial<Directions> = {}): Directions
 export function createFakeDirectionsService(): jest.Mocked<DirectionsService> {
     return {
         getDirections: jest.fn().mockResolvedValue(buildDirections()),
-        suggestOrigins: jest.fn(async (text) => TOWNS.filter(({ name }) => name.startsWith(text))),
+        suggestOrigins: jest.fn(async (text, _language) =>
+            TOWNS.filter(({ name }) => name.startsWith(text)),
+        ),
     };
 }

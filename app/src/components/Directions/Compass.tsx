@@ -17,7 +17,7 @@ interface CompassProps {
 
 export function Compass({ bearing, heading }: CompassProps): ReactElement {
     const colors = useColors();
-    const { t } = useTranslation();
+    const { t } = useTranslation('directions');
     return (
         <Svg width={SIZE} height={SIZE} viewBox="-58 -58 116 116" aria-hidden>
             <Circle r={58} fill={colors.chrome} />
@@ -40,7 +40,7 @@ export function Compass({ bearing, heading }: CompassProps): ReactElement {
                     fontSize={14}
                     fill={colors.onChrome}
                 >
-                    {t('compassShort.n')}
+                    {t('straightLine.north')}
                 </SvgText>
                 <Path
                     d="M0-33 18 22 0 12-18 22z"

@@ -15,7 +15,7 @@ import { PAGE_MARGIN } from '../../theme/tokens';
 import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import { MapSheet } from '../MapSheet/MapSheet';
-import { SIDE_PANEL_WIDTH, useHasSidePanel, useMapInsets } from '../MapSheet/useSheetLayout';
+import { useHasSidePanel, useMapInsets } from '../MapSheet/useSheetLayout';
 import { useDirections } from './directionsQueries';
 import { DirectionsSummary } from './DirectionsSummary';
 import { DirectionsToolbar, TOOLBAR_HEIGHT } from './DirectionsToolbar';
@@ -25,7 +25,9 @@ import { useDirectionsOverlays } from './useDirectionsOverlays';
 import type { OriginState } from './useOrigin';
 
 const SUMMARY_HEIGHT = 300;
-const MAX_SHEET_SHARE = 0.55;
+const MAX_SHEET_SHARE = 0.46;
+// The scale bar and the attribution, which must not cover either end of the trip.
+const ORNAMENT_HEIGHT = 44;
 const PLACE_ZOOM = 12;
 
 interface DirectionsMapProps {
@@ -45,9 +47,8 @@ export function DirectionsMap({ place, originState }: DirectionsMapProps): React
     const isOnline = useIsOnline();
     const mapRef = useRef<MapController>(null);
     const sheetRef = useRef<BottomSheet>(null);
-    const [footerHeight, setFooterHeight] = useState(72 + safeArea.bottom);
-    const maxSheetHeight = Math.round(useWindowDimensions().height * MAX_SHEET_SHARE);
-    const sheetHeight = Math.min(SUMMARY_HEIGHT + footerHeight, maxSheetHeight);
+    const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
+    const sheetHeight = Math.min(SUMMARY_HEIGHT, Math.round(mapHeight * MAX_SHEET_SHARE));
     const insets = useMapInsets(safeArea.top + TOOLBAR_HEIGHT, sheetHeight);
 
     const { origin } = originState;
@@ -70,60 +71,70 @@ export function DirectionsMap({ place, originState }: DirectionsMapProps): React
                 : { center: place, zoom: PLACE_ZOOM },
         [origin, place, directions],
     );
+    const moveCamera = (target: CameraTarget): void =>
+        mapRef.current?.moveTo(target, {
+            ...insets,
+            bottom: insets.bottom + ORNAMENT_HEIGHT,
+        });
     function showOnMap(target: CameraTarget): void {
         sheetRef.current?.snapToIndex(0);
-        mapRef.current?.moveTo(target);
+        moveCamera(target);
     }
-    const showOverview = useEffectEvent(() => mapRef.current?.moveTo(overview));
-    useEffect(() => showOverview(), [overview, sheetHeight]);
+    const showOverview = useEffectEvent(() => moveCamera(overview));
+    useEffect(() => showOverview(), [overview, mapHeight]);
 
+    const footer = (
+        <View style={[styles.footer, { paddingBottom: 12 + safeArea.bottom }]}>
+            <HandOffButton target={getHandOffTarget(place, directions)} />
+        </View>
+    );
     return (
-        <View style={styles.screen}>
-            <MapCanvas ref={mapRef} initialView={overview} overlays={overlays} insets={insets} />
-            <DirectionsToolbar
-                left={insets.left}
-                originState={originState}
-                onShowOverview={() => showOnMap(overview)}
-            />
-            <MapSheet ref={sheetRef} snapPoints={[sheetHeight, '100%']}>
-                <StepList
-                    directions={directions}
-                    bottomInset={footerHeight}
-                    onShowStep={(step) => showOnMap(framePositions([step]))}
-                    header={
-                        <DirectionsSummary
-                            place={place}
-                            originState={originState}
-                            query={query}
-                            straightLineStart={straightLineStart}
-                            onShowWalk={(roadEnd) => showOnMap(framePositions([roadEnd, place]))}
-                        />
-                    }
-                />
-            </MapSheet>
+        <>
             <View
-                style={[
-                    styles.footer,
-                    { paddingBottom: 12 + safeArea.bottom },
-                    hasSidePanel && { width: SIDE_PANEL_WIDTH },
-                ]}
+                style={styles.map}
+                // A covered screen can report a zero size.
                 onLayout={({ nativeEvent: { layout } }) =>
-                    layout.height > 0 && setFooterHeight(layout.height)
+                    layout.height > 0 && setMapHeight(layout.height)
                 }
             >
-                <HandOffButton target={getHandOffTarget(place, directions)} />
+                <MapCanvas
+                    ref={mapRef}
+                    initialView={overview}
+                    overlays={overlays}
+                    insets={insets}
+                />
+                <DirectionsToolbar
+                    left={insets.left}
+                    originState={originState}
+                    onShowOverview={() => showOnMap(overview)}
+                />
+                <MapSheet ref={sheetRef} snapPoints={[sheetHeight, '100%']}>
+                    <StepList
+                        directions={directions}
+                        onShowStep={(step) => showOnMap(framePositions([step]))}
+                        header={
+                            <DirectionsSummary
+                                place={place}
+                                originState={originState}
+                                query={query}
+                                straightLineStart={straightLineStart}
+                                onShowWalk={(roadEnd) =>
+                                    showOnMap(framePositions([roadEnd, place]))
+                                }
+                            />
+                        }
+                    />
+                    {hasSidePanel && footer}
+                </MapSheet>
             </View>
-        </View>
+            {!hasSidePanel && footer}
+        </>
     );
 }
 
 const useStyles = createStyles((colors) => ({
-    screen: { flex: 1, overflow: 'hidden' },
+    map: { flex: 1, overflow: 'hidden' },
     footer: {
-        position: 'absolute',
-        bottom: 0,
-        left: 0,
-        width: '100%',
         paddingTop: 11,
         paddingHorizontal: PAGE_MARGIN,
         borderTopWidth: 1,

@@ -15,7 +15,7 @@ function setUp(place = buildPlace()) {
     fakes.location.emitFix(KUOPIO);
     const openScreen = () =>
         renderScreen({ ...services, directions }, 'Directions', { placeId: '1' });
-    return { ...fakes, directions, openScreen };
+    return { ...fakes, locationPermission: services.locationPermission, directions, openScreen };
 }
 
 test('shows the drive and the walk after it', async () => {
@@ -44,6 +44,18 @@ test('asks for an origin when there is no GPS signal', async () => {
     await openScreen();
 
     expect(await screen.findByText('Your location was not found')).toBeOnTheScreen();
+});
+
+test('starts from the location once the permission is granted in the settings', async () => {
+    const { location, locationPermission, openScreen } = setUp();
+    location.permission.setValue('blocked');
+    await openScreen();
+    await screen.findByText('Location is not allowed');
+
+    location.permission.setValue('granted');
+    await act(async () => locationPermission.setValue('granted'));
+
+    expect(await screen.findByText('25 min')).toBeOnTheScreen();
 });
 
 test('does not reroute as the user moves', async () => {

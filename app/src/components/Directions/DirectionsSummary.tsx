@@ -59,17 +59,19 @@ export function DirectionsSummary({
                     icon="alert-circle-outline"
                     title={t('failed')}
                     message={formatError(error)}
-                />
+                >
+                    {isTransientError(error) && (
+                        <Button
+                            label={t('common:retry')}
+                            icon="refresh"
+                            variant="card"
+                            style={styles.retry}
+                            onPress={() => void refetch()}
+                        />
+                    )}
+                </Notice>
             )}
             {straightLineStart && <StraightLine from={straightLineStart} to={place} />}
-            {hasFailed && isTransientError(error) && (
-                <Button
-                    label={t('common:retry')}
-                    icon="refresh"
-                    variant="secondary"
-                    onPress={() => void refetch()}
-                />
-            )}
             {needsLocation && (
                 <>
                     <LocationNotice failure={locateFailure} message={t('offline.needsLocation')} />
@@ -82,7 +84,7 @@ export function DirectionsSummary({
                     />
                 </>
             )}
-            {!isOnline && !directions && (
+            {!isOnline && !directions && !needsLocation && (
                 <Notice
                     tone="warning"
                     icon="cloud-off-outline"
@@ -102,4 +104,5 @@ const styles = StyleSheet.create({
     summary: { gap: 12 },
     place: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     name: { flex: 1 },
+    retry: { alignSelf: 'flex-start', marginTop: 8 },
 });

@@ -6,7 +6,7 @@ import { useFormatters } from '../../providers/formatters';
 import type { Directions } from '../../services/directions/directionsService';
 import { createStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { hasWalk } from './walk';
 
@@ -45,7 +45,6 @@ export function LastLeg({ place, directions, driveEndTime, onPress }: LastLegPro
         <ListRow
             {...describeLeg()}
             style={[styles.tile, crossesWater && styles.acrossWater]}
-            trailing={<Icon name="magnify-plus-outline" size={20} color="secondaryText" />}
             accessibilityHint={t('common:showOnMap')}
             onPress={onPress}
         />

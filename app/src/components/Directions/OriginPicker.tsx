@@ -57,11 +57,7 @@ export function OriginPicker({ place, originState }: OriginPickerProps): ReactEl
                         key={`${suggestion.name},${suggestion.lat},${suggestion.lon}`}
                         icon="map-marker-outline"
                         title={suggestion.name}
-                        subtitle={
-                            suggestion.municipalityName === suggestion.name
-                                ? undefined
-                                : (suggestion.municipalityName ?? undefined)
-                        }
+                        subtitle={suggestion.municipalityName ?? suggestion.region ?? undefined}
                         trailing={
                             <Text variant="caption" color="secondaryText">
                                 {formatDistance(getDistanceM(suggestion, place))}

@@ -14,17 +14,10 @@ import { describeStep } from './stepText';
 interface StepListProps {
     directions: Directions | undefined;
     header: ReactElement;
-    /** The height of the footer that covers the bottom of the sheet. */
-    bottomInset: number;
     onShowStep: (step: DirectionsStep) => void;
 }
 
-export function StepList({
-    directions,
-    header,
-    bottomInset,
-    onShowStep,
-}: StepListProps): ReactElement {
+export function StepList({ directions, header, onShowStep }: StepListProps): ReactElement {
     const { t } = useTranslation(['directions', 'common']);
     const { formatDistance } = useFormatters();
     const rows = directions?.distanceM
@@ -33,10 +26,7 @@ export function StepList({
     return (
         <SheetList
             data={rows}
-            contentContainerStyle={{
-                paddingHorizontal: PAGE_MARGIN,
-                paddingBottom: PAGE_MARGIN + bottomInset,
-            }}
+            contentContainerStyle={styles.content}
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={header}
             renderItem={({ item: { step, instruction, road } }) => (
@@ -60,4 +50,8 @@ export function StepList({
     );
 }
 
-const styles = StyleSheet.create({ step: { paddingVertical: 8 }, credit: { marginTop: 12 } });
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN },
+    step: { paddingVertical: 8 },
+    credit: { marginTop: 12 },
+});

@@ -1,26 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getBearing, getCompassPoint, getDistanceM, type Position } from '../../domain/geometry';
 import { useFormatters } from '../../providers/formatters';
-import { useGuestServices, useObservable } from '../../providers/services';
-import { useIsForeground } from '../../providers/useIsForeground';
+import { useHeading } from '../../providers/useHeading';
 import { Text } from '../ui/Text';
 import { Compass } from './Compass';
-
-/** Returns null until the device reports where it points. */
-function useHeading(): number | null {
-    const { location, locationPermission } = useGuestServices();
-    const isGranted = useObservable(locationPermission) === 'granted';
-    const shouldWatch = useIsForeground() && isGranted;
-    const [heading, setHeading] = useState<number | null>(null);
-    useEffect(
-        () => (shouldWatch ? location.watchHeading(setHeading) : undefined),
-        [shouldWatch, location],
-    );
-    return heading;
-}
 
 export function StraightLine({ from, to }: { from: Position; to: Position }): ReactElement {
     const { t } = useTranslation(['directions', 'common']);

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlaceDetail } from '../../api/types';
 import type { Position } from '../../domain/geometry';
 import { useFormatters } from '../../providers/formatters';
 import { useGuestServices } from '../../providers/services';
 import type { Directions } from '../../services/directions/directionsService';
+import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { LastLeg } from './LastLeg';
@@ -27,13 +28,24 @@ export function TripSummary({ place, directions, onShowWalk }: TripSummaryProps)
     const { getTime } = useGuestServices();
     const { roadEnd, distanceM, durationS, originOffRoadDistanceM } = directions;
     const hasDrive = distanceM > 0;
+    const hasFerry = directions.steps.some(({ maneuver }) => maneuver === 'board_ferry');
     const driveEndTime = getTime() + durationS * 1000;
     return (
         <>
             <View>
-                <Text variant={hasDrive ? 'display' : 'title'}>
-                    {hasDrive ? formatDuration(durationS) : t('trip.noDrive')}
-                </Text>
+                <View style={styles.headline}>
+                    <Text variant={hasDrive ? 'display' : 'title'} style={styles.duration}>
+                        {hasDrive ? formatDuration(durationS) : t('trip.noDrive')}
+                    </Text>
+                    {hasFerry && (
+                        <>
+                            <Icon name="ferry" size={20} color="warning" />
+                            <Text variant="captionStrong" color="warning">
+                                {t('trip.ferry')}
+                            </Text>
+                        </>
+                    )}
+                </View>
                 {hasDrive && (
                     <Text color="secondaryText">
                         {t(hasWalk(directions) ? 'trip.driveToRoadEnd' : 'trip.driveToPlace', {
@@ -58,3 +70,8 @@ export function TripSummary({ place, directions, onShowWalk }: TripSummaryProps)
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+    duration: { flexGrow: 1 },
+});

@@ -1,9 +1,10 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import type { Position } from '../../domain/geometry';
 import { useGuestServices, useIsOnline } from '../../providers/services';
+import { useDebouncedValue } from '../../providers/useDebouncedValue';
 import type { Directions, OriginSuggestion } from '../../services/directions/directionsService';
+import { useAppSelector } from '../../store/hooks';
 
 export const MIN_ORIGIN_TEXT_LENGTH = 2;
 const DEBOUNCE_MS = 250;
@@ -25,15 +26,12 @@ export function useDirections(
 }
 
 export function useOriginSuggestions(text: string): UseQueryResult<OriginSuggestion[]> {
-    const { directions } = useGuestServices();
-    const [debouncedText, setDebouncedText] = useState(text);
-    useEffect(() => {
-        const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-        return () => clearTimeout(timer);
-    }, [text]);
+    const { directions, getLanguage } = useGuestServices();
+    const language = useAppSelector(getLanguage);
+    const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);
     return useQuery({
-        queryKey: ['originSuggestions', debouncedText],
-        queryFn: ({ signal }) => directions.suggestOrigins(debouncedText, signal),
+        queryKey: ['originSuggestions', debouncedText, language],
+        queryFn: ({ signal }) => directions.suggestOrigins(debouncedText, language, signal),
         enabled: debouncedText.length >= MIN_ORIGIN_TEXT_LENGTH,
         placeholderData: keepPreviousData,
         // The list shows its own Retry; a toast would lie under the keyboard.

@@ -21,7 +21,7 @@ export interface OriginState {
 
 /** Starts from the user's position, and keeps it: a moving origin would reroute on every fix. */
 export function useOrigin(): OriginState {
-    const { locate } = useUserLocation();
+    const { locate, permission } = useUserLocation();
     const [origin, setOrigin] = useState<Origin | null>(null);
     const [isLocating, setIsLocating] = useState(true);
     const [locateFailure, setLocateFailure] = useState<OriginState['locateFailure']>(null);
@@ -50,6 +50,14 @@ export function useOrigin(): OriginState {
     useEffect(() => {
         void locate().then(applyLocateResult);
     }, [locate, applyLocateResult]);
+
+    // The user has come back from granting the permission in the system's settings.
+    const isNewlyGranted = locateFailure === 'denied' && permission === 'granted';
+    useEffect(() => {
+        if (isNewlyGranted) {
+            void locate().then(applyLocateResult);
+        }
+    }, [isNewlyGranted, locate, applyLocateResult]);
 
     function locateOrigin(): void {
         isFixExpected.current = true;

@@ -28,6 +28,7 @@ export const directions = defineMessages({
         trip: {
             driveToPlace: '{{distance}} by car · arrive at {{time}}',
             driveToRoadEnd: '{{distance}} by car · park at {{time}}',
+            ferry: 'Ferry',
             noDrive: 'No need to drive',
             noWalk: 'The road goes all the way',
             walk: 'then {{distance}} on foot, in a straight line',
@@ -74,6 +75,7 @@ export const directions = defineMessages({
             service_road: 'Access road',
         },
         straightLine: {
+            north: 'N',
             toward: 'In a straight line {{toward}}',
             followArrow: 'Bearing {{degrees}}°. Hold the phone flat.',
             northUp: 'Bearing {{degrees}}°. North is up.',
@@ -121,6 +123,7 @@ export const directions = defineMessages({
         trip: {
             driveToPlace: '{{distance}} autolla · perillä klo {{time}}',
             driveToRoadEnd: '{{distance}} autolla · parkissa klo {{time}}',
+            ferry: 'Lautta',
             noDrive: 'Ei ajettavaa',
             noWalk: 'Tie vie perille asti',
             walk: 'sitten {{distance}} kävellen, linnuntietä',
@@ -166,6 +169,7 @@ export const directions = defineMessages({
             service_road: 'Pihatie',
         },
         straightLine: {
+            north: 'P',
             toward: 'Linnuntietä {{toward}}',
             followArrow: 'Suunta {{degrees}}°. Pidä puhelin vaakatasossa.',
             northUp: 'Suunta {{degrees}}°. Pohjoinen on ylhäällä.',
@@ -215,6 +219,7 @@ export const directions = defineMessages({
         trip: {
             driveToPlace: '{{distance}} med bil · framme kl. {{time}}',
             driveToRoadEnd: '{{distance}} med bil · parkerar kl. {{time}}',
+            ferry: 'Färja',
             noDrive: 'Du behöver inte köra',
             noWalk: 'Vägen går ända fram',
             walk: 'sedan {{distance}} till fots, fågelvägen',
@@ -260,6 +265,7 @@ export const directions = defineMessages({
             service_road: 'Infartsväg',
         },
         straightLine: {
+            north: 'N',
             toward: 'Fågelvägen {{toward}}',
             followArrow: 'Riktning {{degrees}}°. Håll telefonen vågrätt.',
             northUp: 'Riktning {{degrees}}°. Norr är uppåt.',

@@ -1,14 +1,14 @@
 import { type ApiClient, readData } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import type { Position } from '../../domain/geometry';
+import type { Language } from '../../domain/language';
 
 export type Directions = Schemas['Directions'];
 export type DirectionsStep = Schemas['DirectionsStep'];
-
-export interface OriginSuggestion extends Position {
-    name: string;
-    municipalityName: string | null;
-}
+export type OriginSuggestion = Pick<
+    Schemas['NamedLocation'],
+    'name' | 'municipalityName' | 'region' | 'lat' | 'lon'
+>;
 
 export interface DirectionsService {
     /** `destination` is the place itself; the result says where the drive to it ends. */
@@ -17,7 +17,11 @@ export interface DirectionsService {
         destination: Position,
         signal?: AbortSignal,
     ): Promise<Directions>;
-    suggestOrigins(text: string, signal?: AbortSignal): Promise<OriginSuggestion[]>;
+    suggestOrigins(
+        text: string,
+        language: Language,
+        signal?: AbortSignal,
+    ): Promise<OriginSuggestion[]>;
 }
 
 function formatPosition({ lat, lon }: Position): string {
@@ -30,7 +34,8 @@ export function createDirectionsService(api: ApiClient): DirectionsService {
             const query = { from: formatPosition(origin), to: formatPosition(destination) };
             return readData(api.GET('/directions', { params: { query }, signal }));
         },
-        suggestOrigins: async (q, signal) =>
-            (await readData(api.GET('/geocode', { params: { query: { q } }, signal }))).items,
+        suggestOrigins: async (q, language, signal) =>
+            (await readData(api.GET('/geocode', { params: { query: { q, language } }, signal })))
+                .items,
     };
 }
