@@ -67,12 +67,12 @@ def match_segment(tokens: Sequence[Token], start: int, names: Mapping[str, NameM
         return distance
     first = tokens[start]
     first_name = names.get(first.folded)
-    # "lahden rannalla" is a bay's shore, and "Lahden rannalla" is in the city. Keyboards
-    # capitalize the first word, so its case says nothing.
+    # Keyboards capitalize the first word, so its case says nothing.
     is_proper_noun = start > 0 and first.text.istitle() and first_name and first_name.is_bundled
     for phrase in generate_phrases(tokens, start):
         key = join_folded(phrase)
-        if key in TERMS and not (is_proper_noun and TERMS[key] == NEAR_WATER):
+        # "lahden rannalla" is a bay's shore, and "Lahden rannalla" is in the city.
+        if key in TERMS and not (is_proper_noun and not TERMS[key].categories):
             return Segment(phrase, TERMS[key])
         name = names.get(key)
         # A full gazetteer has names such as "Iso Sauna", which must not hide a known word.

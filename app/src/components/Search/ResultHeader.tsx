@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../providers/formatters';
+import { useIsOnline } from '../../providers/services';
+import type { ResultQuery } from '../../services/search/results';
+import { updateFilters } from '../../store/filters';
+import { useAppDispatch } from '../../store/hooks';
+import { Notice } from '../ui/Notice';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { FilterChips } from './FilterChips';
+import { InlineAction } from './InlineAction';
+import type { SearchViewProps } from './MissingLocation';
+import { NamesakeChoice } from './NamesakeChoice';
+import { type Results, useHiddenCount } from './searchQueries';
+
+interface ResultHeaderProps extends SearchViewProps {
+    query: ResultQuery;
+    results: Results | undefined;
+}
+
+/** Shows how the query was understood, and how many results it has. */
+export function ResultHeader(props: ResultHeaderProps): ReactElement {
+    const { search, query, results, onUpdate, onRetry } = props;
+    const { t } = useTranslation(['search', 'common']);
+    const { formatNumber } = useFormatters();
+    const dispatch = useAppDispatch();
+    const isOnline = useIsOnline();
+    const hiddenCount = useHiddenCount(query, results);
+    const hasResults = !!results?.items.length;
+    // Words that were searched as a name and found one were understood after all.
+    const unknownWords = search.keywords === search.text && hasResults ? [] : search.unknownWords;
+
+    function formatCount(key: 'places' | 'routes' | 'hidden', count: number): string {
+        return count > 0 ? t(`count.${key}`, { count, formatted: formatNumber(count) }) : '';
+    }
+
+    function formatTitle({ placeCount, routeCount }: Results): string {
+        const counts = [formatCount('places', placeCount), formatCount('routes', routeCount)];
+        const summary = counts.filter(Boolean).join(t('count.and'));
+        const hasKnownOrigin = query.filters.near !== null || search.sortOrigin.isUser;
+        const isByDistance = hasKnownOrigin && !query.keywords && placeCount + routeCount > 1;
+        return isByDistance ? t('count.nearestFirst', { summary }) : summary;
+    }
+
+    return (
+        <View style={styles.header}>
+            {!isOnline && (
+                <Notice tone="warning" icon="cloud-off-outline" message={t('fallback.offline')} />
+            )}
+            <FilterChips
+                keywords={search.keywords}
+                onRemoveKeywords={() => onUpdate({ keywords: null, isFallback: false })}
+            />
+            {isOnline && search.isFallback && (
+                <InlineAction
+                    message={t('fallback.unavailable')}
+                    actionLabel={t('common:retry')}
+                    onPress={onRetry}
+                />
+            )}
+            {unknownWords.length > 0 && (
+                <Text variant="caption" color="secondaryText">
+                    {t('notUnderstood', {
+                        words: unknownWords.map((word) => `“${word}”`).join(', '),
+                    })}
+                </Text>
+            )}
+            <NamesakeChoice candidates={search.locationCandidates} />
+            {hasResults && (
+                <View aria-live="polite" style={styles.title}>
+                    <SectionTitle>{formatTitle(results)}</SectionTitle>
+                </View>
+            )}
+            {hiddenCount > 0 && (
+                <InlineAction
+                    message={formatCount('hidden', hiddenCount)}
+                    actionLabel={t('includeUnknown')}
+                    onPress={() => dispatch(updateFilters({ includeUnknown: true }))}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { paddingTop: 4, paddingBottom: 8, gap: 4 },
+    title: { marginTop: 4 },
+});
