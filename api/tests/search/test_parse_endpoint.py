@@ -80,7 +80,7 @@ def test_suggests_a_location_for_a_misspelt_name(client):
         ("karhunpolku", "karhunpolku", []),
         ("Kolin laavut", None, ["lean_to"]),
         ("laavu", None, ["lean_to"]),
-        ("vanha laavu Kuopiossa", None, ["lean_to"]),
+        ("Vanha laavu Kuopiossa", None, ["lean_to"]),
     ],
 )
 def test_recognizes_the_name_of_a_record(

@@ -11,6 +11,7 @@ from tuvalle.search.segments import Segment, get_source_text, has_location_cue
 from tuvalle.search.vocabulary import Role
 
 MAX_LOOKUPS = 4
+MIN_FIRST_WORD_LENGTH = 8
 
 
 class Candidate(NamedTuple):
@@ -32,6 +33,15 @@ def is_followed_by_category(segments: Sequence[Segment], index: int) -> bool:
     return index + 1 < len(segments) and bool(segments[index + 1].term.categories)
 
 
+def is_name_like(segments: Sequence[Segment], run: range) -> bool:
+    """Tell "niittylahden laavu" and "Karhunkierros" from the adjective of "Pieni laavu"."""
+    first, last = segments[run.start].tokens[0], segments[run.stop - 1].tokens[-1]
+    # Keyboards capitalize the first word, so there the word must also be long.
+    if first.is_capitalized and (run.start > 0 or len(first.text) >= MIN_FIRST_WORD_LENGTH):
+        return True
+    return last.folded.endswith(("n", "s")) and is_followed_by_category(segments, run.stop - 1)
+
+
 def generate_candidates(segments: Sequence[Segment]) -> Iterator[Candidate]:
     """Yield the spans that may be a name, longest first."""
     runs = list(find_unknown_runs(segments))
@@ -41,14 +51,12 @@ def generate_candidates(segments: Sequence[Segment]) -> Iterator[Candidate]:
     if has_name_word and not has_cue and token_count > 1:
         yield Candidate(range(len(segments)), NameMatching.WHOLE_NAME)
     for run in runs:
-        first, last = segments[run.start].tokens[0], segments[run.stop - 1].tokens[-1]
-        # Names are capitalized or in the genitive, unlike the adjective of "vanha laavu".
-        is_name_like = first.is_capitalized or last.folded.endswith(("n", "s"))
         if has_location_cue(segments, run.start) or has_location_cue(segments, run.stop - 1):
             continue
-        if is_name_like and is_followed_by_category(segments, run.stop - 1):
+        is_name = len(run) == len(segments) or is_name_like(segments, run)
+        if is_name and is_followed_by_category(segments, run.stop - 1):
             yield Candidate(range(run.start, run.stop + 1), NameMatching.WORDS_WITH_TYPO)
-        if is_name_like or len(run) == len(segments):
+        if is_name:
             yield Candidate(run, NameMatching.WORDS)
     for index, segment in enumerate(segments):
         is_genitive = segment.name and segment.name.case is Case.GENITIVE

@@ -7,7 +7,15 @@ from dataclasses import dataclass
 from tuvalle.places.enums import Attribute
 from tuvalle.search.gazetteer import NameMatch
 from tuvalle.search.text import Token
-from tuvalle.search.vocabulary import MAX_PHRASE_WORDS, NUMBERS, TERMS, UNITS_KM, Role, Term
+from tuvalle.search.vocabulary import (
+    MAX_PHRASE_WORDS,
+    NAME_HOMOGRAPHS,
+    NUMBERS,
+    TERMS,
+    UNITS_KM,
+    Role,
+    Term,
+)
 
 NEAR_WATER = Term(Role.FILTER, attributes=(Attribute.NEAR_WATER,))
 UNKNOWN = Term(Role.UNKNOWN)
@@ -61,24 +69,30 @@ def match_distance(tokens: Sequence[Token]) -> Segment | None:
     return Segment(tokens[:2], Term(Role.DISTANCE), distance_km=number * UNITS_KM[tokens[1].folded])
 
 
+def is_name_before_term(phrase: Sequence[Token], is_first: bool) -> bool:
+    """Decide between a term and a bundled name that is spelt like the term's first word."""
+    if len(phrase) == 1:
+        return phrase[0].text.lower() not in NAME_HOMOGRAPHS
+    # "lahden rannalla" is a bay's shore, and "Lahden rannalla" is in the city. Keyboards
+    # capitalize the first word, so its case says nothing.
+    return TERMS[join_folded(phrase)] == NEAR_WATER and not is_first and phrase[0].text.istitle()
+
+
 def match_segment(tokens: Sequence[Token], start: int, names: Mapping[str, NameMatch]) -> Segment:
-    """Return the longest match at index `start`. A term wins over a name of equal length."""
+    """Return the longest match at index `start`."""
     if distance := match_distance(tokens[start : start + 2]):
         return distance
-    first = tokens[start]
-    first_name = names.get(first.folded)
-    # Keyboards capitalize the first word, so its case says nothing.
-    is_proper_noun = start > 0 and first.text.istitle() and first_name and first_name.is_bundled
+    first_name = names.get(tokens[start].folded)
+    starts_with_name = first_name is not None and first_name.is_bundled
     for phrase in generate_phrases(tokens, start):
         key = join_folded(phrase)
-        # "lahden rannalla" is a bay's shore, and "Lahden rannalla" is in the city.
-        if key in TERMS and not (is_proper_noun and not TERMS[key].categories):
+        if key in TERMS and not (starts_with_name and is_name_before_term(phrase, start == 0)):
             return Segment(phrase, TERMS[key])
         name = names.get(key)
         # A full gazetteer has names such as "Iso Sauna", which must not hide a known word.
         if name and (name.is_bundled or not any(token.folded in TERMS for token in phrase)):
             return Segment(phrase, Term(Role.LOCATION), name=name)
-    return Segment([first], UNKNOWN)
+    return Segment([tokens[start]], UNKNOWN)
 
 
 def split_segments(tokens: Sequence[Token], names: Mapping[str, NameMatch]) -> list[Segment]:

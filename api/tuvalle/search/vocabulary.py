@@ -101,4 +101,5 @@ SOURCE = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text(encoding="
 TERMS = build_phrase_table([(build_term(entry), entry) for entry in SOURCE["terms"]])
 UNITS_KM = build_phrase_table([(float(key), entry) for key, entry in SOURCE["units_km"].items()])
 NUMBERS = build_phrase_table([(float(key), entry) for key, entry in SOURCE["numbers"].items()])
+NAME_HOMOGRAPHS = frozenset(SOURCE["name_homographs"])
 MAX_PHRASE_WORDS = max(len(phrase.split()) for phrase in TERMS)

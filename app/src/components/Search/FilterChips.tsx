@@ -1,124 +1,80 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getRouteCategory } from '../../domain/categories';
-import {
-    type Filters,
-    getActiveCategories,
-    toggleCategory,
-    toggleItem,
-} from '../../domain/filters';
-import { useFormatters } from '../../providers/formatters';
-import { useGuestServices } from '../../providers/services';
-import { updateFilters } from '../../store/filters';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toggleCategory, toggleItem, toggleRouteType } from '../../domain/filters';
 import { useColors } from '../../theme/theme';
+import { RemovableChip } from '../Filters/RemovableChip';
+import { ROUTE_TYPE_ICONS } from '../Filters/routeTypeIcons';
+import { useFilterEditor } from '../Filters/useFilterEditor';
 import { ATTRIBUTE_ICONS } from '../ui/attributeIcons';
 import { CategoryGlyph } from '../ui/CategoryGlyph';
 import { Chip } from '../ui/Chip';
-import { ChoiceChips } from '../ui/ChoiceChips';
-import { Dialog } from '../ui/Dialog';
-import { Icon, type IconName } from '../ui/Icon';
-import { RADIUS_OPTIONS_KM } from './radius';
+import { RadiusChip } from './RadiusChip';
 
-const ICON_SIZE = 18;
-
-interface FilterChipsProps {
-    keywords?: string | null;
-    onRemoveKeywords?: () => void;
-}
-
-/** The shared filters as removable chips. */
-export function FilterChips({ keywords, onRemoveKeywords }: FilterChipsProps): ReactElement {
-    const { t } = useTranslation(['search', 'common']);
-    const { formatNumber } = useFormatters();
-    const { playHaptic } = useGuestServices();
+/** The filters that the map shares, as removable chips. `children` come before them. */
+export function FilterChips({ children }: PropsWithChildren): ReactElement {
+    const { t } = useTranslation(['common', 'filters', 'search']);
     const colors = useColors();
-    const dispatch = useAppDispatch();
-    const filters = useAppSelector((state) => state.filters);
-    const { routeTypes, attributes, near } = filters;
-    const [isChoosingRadius, setIsChoosingRadius] = useState(false);
-
-    const formatRadius = (radiusKm: number): string =>
-        `${formatNumber(radiusKm, Number.isInteger(radiusKm) ? 0 : 1)} km`;
-    const renderIcon = (name: IconName): ReactElement => (
-        <Icon name={name} size={ICON_SIZE} color="onPrimary" />
-    );
-
-    function changeFilters(changes: Partial<Filters>): void {
-        playHaptic('selection');
-        dispatch(updateFilters(changes));
-    }
-
-    function renderChip(label: string, leading: ReactNode, onRemove?: () => void): ReactElement {
-        return (
-            <Chip
-                key={label}
-                isSelected
-                label={label}
-                aria-label={t('removeChip', { label })}
-                leading={leading}
-                trailingIcon="close"
-                onPress={onRemove}
-            />
-        );
-    }
-
+    const [filters, changeFilters] = useFilterEditor();
+    const { routeTypes, attributes, includeUnknown, near } = filters;
+    // A route type's own chip stands in for its category.
+    const narrowedCategories = routeTypes.map(getRouteCategory);
+    const categories = filters.categories.filter((name) => !narrowedCategories.includes(name));
     return (
         <View style={styles.chips}>
-            {keywords ? renderChip(`“${keywords}”`, renderIcon('magnify'), onRemoveKeywords) : null}
-            {getActiveCategories(filters).map((category) => {
-                const types = routeTypes.filter((type) => getRouteCategory(type) === category);
-                const typeNames = types.map((type) => t(`common:routeType.${type}`)).join(', ');
-                return renderChip(
-                    typeNames || t(`common:category.${category}`),
-                    <CategoryGlyph category={category} color={colors.onPrimary} size={ICON_SIZE} />,
-                    () => changeFilters(toggleCategory(filters, category)),
-                );
-            })}
-            {attributes.map((attribute) =>
-                renderChip(
-                    t(`common:attribute.${attribute}`),
-                    renderIcon(ATTRIBUTE_ICONS[attribute]),
-                    () => changeFilters({ attributes: toggleItem(attributes, attribute) }),
-                ),
+            {children}
+            {categories.map((category) => (
+                <Chip
+                    key={category}
+                    isSelected
+                    label={t(`category.${category}`)}
+                    aria-label={t('filters:remove', { label: t(`category.${category}`) })}
+                    leading={
+                        <CategoryGlyph category={category} color={colors.onPrimary} size={18} />
+                    }
+                    trailingIcon="close"
+                    onPress={() => changeFilters(toggleCategory(filters, category))}
+                />
+            ))}
+            {routeTypes.map((type) => (
+                <RemovableChip
+                    key={type}
+                    icon={ROUTE_TYPE_ICONS[type]}
+                    label={t(`routeType.${type}`)}
+                    onRemove={() => changeFilters(toggleRouteType(filters, type))}
+                />
+            ))}
+            {attributes.map((attribute) => (
+                <RemovableChip
+                    key={attribute}
+                    icon={ATTRIBUTE_ICONS[attribute]}
+                    label={t(`attribute.${attribute}`)}
+                    onRemove={() =>
+                        changeFilters({ attributes: toggleItem(attributes, attribute) })
+                    }
+                />
+            ))}
+            {includeUnknown && attributes.length > 0 && (
+                <RemovableChip
+                    icon="help-circle-outline"
+                    label={t('search:unknownIncluded')}
+                    onRemove={() => changeFilters({ includeUnknown: false })}
+                />
             )}
-            {filters.includeUnknown &&
-                attributes.length > 0 &&
-                renderChip(t('unknownIncluded'), renderIcon('help-circle-outline'), () =>
-                    changeFilters({ includeUnknown: false }),
-                )}
             {near && (
                 <>
-                    {renderChip(
-                        `${near.name} · ${formatRadius(near.radiusKm)}`,
-                        renderIcon('map-marker'),
-                        () => changeFilters({ near: null }),
-                    )}
-                    <Chip
-                        label={t('radius')}
-                        trailingIcon="chevron-down"
-                        onPress={() => setIsChoosingRadius(true)}
+                    <RemovableChip
+                        icon="map-marker"
+                        label={t('filters:near', { name: near.name, radiusKm: near.radiusKm })}
+                        onRemove={() => changeFilters({ near: null })}
+                    />
+                    <RadiusChip
+                        radiusKm={near.radiusKm}
+                        onChange={(radiusKm) => changeFilters({ near: { ...near, radiusKm } })}
                     />
                 </>
-            )}
-            {near && isChoosingRadius && (
-                <Dialog title={t('radiusTitle')} onDismiss={() => setIsChoosingRadius(false)}>
-                    <ChoiceChips
-                        label={t('radius')}
-                        surface="card"
-                        options={RADIUS_OPTIONS_KM.map((value) => ({
-                            value,
-                            label: formatRadius(value),
-                        }))}
-                        value={near.radiusKm}
-                        onChange={(radiusKm) => {
-                            changeFilters({ near: { ...near, radiusKm } });
-                            setIsChoosingRadius(false);
-                        }}
-                    />
-                </Dialog>
             )}
         </View>
     );

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGuestServices, useObservable } from '../../providers/services';
 import { buildNearFilter, type NamedLocation } from '../../services/search/interpretation';
-import { updateFilters } from '../../store/filters';
-import { useAppDispatch } from '../../store/hooks';
+import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChips } from './FilterChips';
@@ -25,11 +24,11 @@ export function MissingLocation({ search, onUpdate, onRetry }: SearchViewProps):
     const { t } = useTranslation(['search', 'common']);
     const { openSettings, locationPermission } = useGuestServices();
     const isBlocked = useObservable(locationPermission) === 'blocked';
-    const dispatch = useAppDispatch();
+    const [, changeFilters] = useFilterEditor();
     const { locateFailure, unresolvedLocation, locationCandidates } = search;
 
     function searchAround(location: NamedLocation | null): void {
-        dispatch(updateFilters({ near: location && buildNearFilter(location) }));
+        changeFilters({ near: location && buildNearFilter(location) });
         onUpdate({ unresolvedLocation: null, locateFailure: null, locationCandidates: [] });
     }
 

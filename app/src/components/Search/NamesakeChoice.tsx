@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { buildNearFilter, type NamedLocation } from '../../services/search/interpretation';
-import { updateFilters } from '../../store/filters';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useFilterEditor } from '../Filters/useFilterEditor';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { InlineAction } from './InlineAction';
 import { describeLocation, getLocationKey, LocationRow } from './LocationRow';
@@ -16,8 +16,8 @@ export function NamesakeChoice({
     candidates: NamedLocation[];
 }): ReactElement | null {
     const { t } = useTranslation('search');
-    const dispatch = useAppDispatch();
-    const near = useAppSelector((state) => state.filters.near);
+    const { t: tCommon } = useTranslation();
+    const [{ near }, changeFilters] = useFilterEditor();
     const [isOpen, setIsOpen] = useState(false);
     const selected = candidates.find(({ lat, lon }) => lat === near?.lat && lon === near.lon);
     if (!near || !selected || candidates.length < 2) {
@@ -25,7 +25,7 @@ export function NamesakeChoice({
     }
 
     function selectLocation(location: NamedLocation, radiusKm: number): void {
-        dispatch(updateFilters({ near: buildNearFilter({ ...location, radiusKm }) }));
+        changeFilters({ near: buildNearFilter({ ...location, radiusKm }) });
         setIsOpen(false);
     }
 
@@ -47,6 +47,11 @@ export function NamesakeChoice({
                             />
                         ))}
                     </View>
+                    <Button
+                        label={tCommon('cancel')}
+                        variant="secondary"
+                        onPress={() => setIsOpen(false)}
+                    />
                 </Dialog>
             )}
         </>

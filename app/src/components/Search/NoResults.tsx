@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countActiveFilters, EMPTY_FILTERS, type Filters } from '../../domain/filters';
-import { updateFilters } from '../../store/filters';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { getWiderRadiusKm } from './radius';
+import { RADIUS_OPTIONS_KM } from './RadiusChip';
 
 /** Offers the changes that can find more, the smallest first. */
 export function NoResults({ hasKeywords }: { hasKeywords: boolean }): ReactElement {
     const { t } = useTranslation('search');
-    const dispatch = useAppDispatch();
-    const filters = useAppSelector((state) => state.filters);
+    const [filters, changeFilters] = useFilterEditor();
     const { near, attributes } = filters;
-    const radiusKm = near && getWiderRadiusKm(near.radiusKm);
+    const radiusKm = near && RADIUS_OPTIONS_KM.find((option) => option > near.radiusKm);
 
     const options: { label: string; changes: Partial<Filters> }[] = [];
     if (radiusKm) {
@@ -43,7 +41,7 @@ export function NoResults({ hasKeywords }: { hasKeywords: boolean }): ReactEleme
                     key={label}
                     label={label}
                     variant={index === 0 ? 'primary' : 'card'}
-                    onPress={() => dispatch(updateFilters(changes))}
+                    onPress={() => changeFilters(changes)}
                 />
             ))}
         </EmptyState>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../providers/formatters';
 import { useIsOnline } from '../../providers/services';
 import type { ResultQuery } from '../../services/search/results';
-import { updateFilters } from '../../store/filters';
-import { useAppDispatch } from '../../store/hooks';
+import { RemovableChip } from '../Filters/RemovableChip';
+import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -26,7 +26,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
     const { search, query, results, onUpdate, onRetry } = props;
     const { t } = useTranslation(['search', 'common']);
     const { formatNumber } = useFormatters();
-    const dispatch = useAppDispatch();
+    const [, changeFilters] = useFilterEditor();
     const isOnline = useIsOnline();
     const hiddenCount = useHiddenCount(query, results);
     const hasResults = !!results?.items.length;
@@ -50,10 +50,15 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
             {!isOnline && (
                 <Notice tone="warning" icon="cloud-off-outline" message={t('fallback.offline')} />
             )}
-            <FilterChips
-                keywords={search.keywords}
-                onRemoveKeywords={() => onUpdate({ keywords: null, isFallback: false })}
-            />
+            <FilterChips>
+                {search.keywords !== null && (
+                    <RemovableChip
+                        icon="magnify"
+                        label={t('quoted', { text: search.keywords })}
+                        onRemove={() => onUpdate({ keywords: null, isFallback: false })}
+                    />
+                )}
+            </FilterChips>
             {isOnline && search.isFallback && (
                 <InlineAction
                     message={t('fallback.unavailable')}
@@ -64,7 +69,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
             {unknownWords.length > 0 && (
                 <Text variant="caption" color="secondaryText">
                     {t('notUnderstood', {
-                        words: unknownWords.map((word) => `“${word}”`).join(', '),
+                        words: unknownWords.map((text) => t('quoted', { text })).join(', '),
                     })}
                 </Text>
             )}
@@ -78,7 +83,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
                 <InlineAction
                     message={formatCount('hidden', hiddenCount)}
                     actionLabel={t('includeUnknown')}
-                    onPress={() => dispatch(updateFilters({ includeUnknown: true }))}
+                    onPress={() => changeFilters({ includeUnknown: true })}
                 />
             )}
         </View>

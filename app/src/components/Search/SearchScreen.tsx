@@ -76,9 +76,7 @@ export function SearchScreen(): ReactElement {
             isTab
             isScrollable={false}
             title={t('title')}
-            headerAction={
-                <IconButton icon="tune-variant" label={t('filters')} onPress={openFilters} />
-            }
+            headerAction={<IconButton icon="tune" label={t('filters')} onPress={openFilters} />}
         >
             <SearchField value={text} onChangeText={changeText} onSubmit={() => submitText(text)} />
             {renderContent()}
