@@ -1,0 +1,1 @@
+from tests.support.content_fixtures import account, place  # noqa: F401
