@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ShareDuration } from '../../services/sharing/sharingServices';
-import { Card } from '../ui/Card';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { ShareIllustration } from './ShareIllustration';
+import { IllustratedCard } from './IllustratedCard';
 
 const DURATIONS: ShareDuration[] = [1, 4, 12, 24, null];
 const MAX_LABEL_LENGTH = 60;
@@ -26,15 +25,7 @@ export function ShareForm({ draft, onChange }: ShareFormProps): ReactElement {
     const { t } = useTranslation('sharing');
     return (
         <>
-            <Card style={styles.intro}>
-                <ShareIllustration />
-                <View style={styles.introTexts}>
-                    <Text role="heading" variant="heading">
-                        {t('intro.title')}
-                    </Text>
-                    <Text color="secondaryText">{t('intro.message')}</Text>
-                </View>
-            </Card>
+            <IllustratedCard title={t('intro.title')} message={t('intro.message')} />
             <View style={styles.duration}>
                 <Text variant="captionStrong" color="heading">
                     {t('duration')}
@@ -63,7 +54,5 @@ export function ShareForm({ draft, onChange }: ShareFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    intro: { padding: 0, gap: 0, overflow: 'hidden' },
-    introTexts: { padding: 16, gap: 4 },
     duration: { marginTop: 4, gap: 2 },
 });

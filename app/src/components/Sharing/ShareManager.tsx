@@ -13,6 +13,7 @@ import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { IllustratedCard } from './IllustratedCard';
 import { ShareCard } from './ShareCard';
 import { type ShareDraft, ShareForm } from './ShareForm';
 import { SharingProblem } from './SharingProblem';
@@ -89,9 +90,10 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
                     <ShareCard key={share.token} share={share} now={now} />
                 ))}
                 {isSending && (
-                    <Text variant="caption" color="secondaryText">
-                        {t(isBatteryMode ? 'uploadIntervalBatteryMode' : 'uploadInterval')}
-                    </Text>
+                    <IllustratedCard
+                        title={t('pocketTitle')}
+                        message={t(isBatteryMode ? 'uploadIntervalBatteryMode' : 'uploadInterval')}
+                    />
                 )}
             </Screen>
         );
@@ -120,8 +122,9 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
             )}
         </>
     );
+    // A new key scrolls back to the top, where a refusal is explained.
     return (
-        <Screen key="form" title={t('title')} footer={footer}>
+        <Screen key={isRefused ? 'refused' : 'form'} title={t('title')} footer={footer}>
             <SharingProblem isPermissionMissing={isRefused} isSending={isSending} />
             <ShareForm draft={draft ?? DEFAULT_DRAFT} onChange={setDraft} />
             {permission === 'undetermined' && (

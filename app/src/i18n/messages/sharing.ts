@@ -21,6 +21,7 @@ export const sharing = defineMessages({
         createAnother: 'New link',
         createOffline: 'A new link needs a connection. Create it before you leave coverage.',
         activeLinks: 'Your links',
+        pocketTitle: 'You can put the phone away',
         uploadInterval:
             'Your position is sent every minute, also with the screen locked, whenever there is a network.',
         uploadIntervalBatteryMode:
@@ -94,15 +95,16 @@ export const sharing = defineMessages({
         create: 'Luo linkki',
         createAnother: 'Uusi linkki',
         createOffline: 'Uusi linkki vaatii verkkoyhteyden. Luo se ennen katvealuetta.',
-        activeLinks: 'Linkkisi',
+        activeLinks: 'Omat linkit',
+        pocketTitle: 'Voit laittaa puhelimen taskuun',
         uploadInterval:
             'Sijaintisi lähetetään minuutin välein aina, kun verkkoa on, myös näytön ollessa lukittuna.',
         uploadIntervalBatteryMode:
             'Virransäästötilassa sijaintisi lähetetään 5 minuutin välein aina, kun verkkoa on.',
         unnamed: 'Sijaintilinkki',
         endsAt: 'Päättyy {{time}} · {{duration}} jäljellä',
-        tomorrowAt: 'huomenna klo {{time}}',
-        todayAt: 'klo {{time}}',
+        tomorrowAt: 'huomenna klo\u00A0{{time}}',
+        todayAt: 'klo\u00A0{{time}}',
         lastUpload: 'Sijainti lähetetty {{time}}',
         noUpload: 'Odotetaan ensimmäistä sijaintia',
         offline: 'Ei yhteyttä. Uusin sijaintisi lähetetään, kun yhteys palaa.',
@@ -170,14 +172,15 @@ export const sharing = defineMessages({
         createAnother: 'Ny länk',
         createOffline: 'En ny länk kräver anslutning. Skapa den medan du har täckning.',
         activeLinks: 'Dina länkar',
+        pocketTitle: 'Du kan lägga undan telefonen',
         uploadInterval:
             'Din position skickas varje minut när det finns täckning, även med låst skärm.',
         uploadIntervalBatteryMode:
             'I batterisparläget skickas din position var femte minut när det finns täckning.',
         unnamed: 'Positionslänk',
         endsAt: 'Slutar {{time}} · {{duration}} kvar',
-        tomorrowAt: 'i morgon kl. {{time}}',
-        todayAt: 'kl. {{time}}',
+        tomorrowAt: 'i morgon kl.\u00A0{{time}}',
+        todayAt: 'kl.\u00A0{{time}}',
         lastUpload: 'Position skickad {{time}}',
         noUpload: 'Väntar på den första positionen',
         offline: 'Ingen anslutning. Din nyaste position skickas när den är tillbaka.',

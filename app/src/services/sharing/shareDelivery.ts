@@ -26,12 +26,13 @@ function isShareEndedError(error: unknown): boolean {
 
 export function createShareDelivery(dependencies: Dependencies): ShareDelivery {
     const { api, shareStore, getShares, getTime } = dependencies;
+    const stopRequests = new Map<string, Promise<void>>();
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     const removeShare = (token: string): Promise<void> =>
         shareStore.removeShares((share) => share.token === token);
 
-    async function sendStop({ token }: Share): Promise<void> {
+    async function sendStop(token: string): Promise<void> {
         const isEnded = await readData(
             api.DELETE('/shares/{token}', { params: { path: { token } } }),
         ).then(() => true, isShareEndedError);
@@ -40,8 +41,16 @@ export function createShareDelivery(dependencies: Dependencies): ShareDelivery {
         }
     }
 
+    /** A reconnect has several callers, which all wait for the same request. */
+    function sendStopOnce({ token }: Share): Promise<void> {
+        const request =
+            stopRequests.get(token) ?? sendStop(token).finally(() => stopRequests.delete(token));
+        stopRequests.set(token, request);
+        return request;
+    }
+
     async function sendStops(): Promise<void> {
-        await Promise.all(getShares('stopping').map(sendStop));
+        await Promise.all(getShares('stopping').map(sendStopOnce));
         clearTimeout(retryTimer);
         // In weak coverage requests start to succeed again without any network event.
         if (getShares('stopping').length > 0) {
