@@ -3,8 +3,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 
 import type { RouteDetail } from '../../api/types';
+import type { Viewport } from '../../domain/camera';
 import {
     type Bounds,
     containsPosition,
@@ -25,6 +27,7 @@ import { Notice } from '../ui/Notice';
 import { StatusPill } from '../ui/StatusPill';
 import { SelectionFrame } from './SelectionFrame';
 import { SelectionPanel } from './SelectionPanel';
+import { useContextMarkers } from './useContextMarkers';
 import { useDownloadChecks } from './useDownloadChecks';
 import { useOfflineOverlays } from './useOfflineOverlays';
 import { useSelection } from './useSelection';
@@ -65,12 +68,26 @@ export function AddAreaScreen({
     const [freeDiskBytes] = useState(services.getFreeDiskBytes);
     const { selection, setSize, setCamera, setCorners } = useSelection(initialBounds, insets);
     const [isDrawing, setIsDrawing] = useState(false);
+    const [restingViewport, setRestingViewport] = useState<Viewport | null>(null);
 
     const areaOverlays = useOfflineOverlays();
+    const markerOverlay = useContextMarkers(restingViewport);
     const overlays = useMemo(() => {
         const data = buildFeatureCollection(params ? [buildFeature(params.line)] : []);
-        return [...areaOverlays, { id: 'selection-route', data, layers: ROUTE_LAYERS }];
-    }, [areaOverlays, params]);
+        return [
+            ...areaOverlays,
+            { id: 'selection-route', data, layers: ROUTE_LAYERS },
+            markerOverlay,
+        ];
+    }, [areaOverlays, markerOverlay, params]);
+
+    function handleCameraIdle(viewport: Viewport): void {
+        setCamera(viewport);
+        // Mapbox also goes idle after drawing new data. An equal viewport must not redraw it.
+        setRestingViewport((current) =>
+            shallowEqual(current?.bounds, viewport.bounds) ? current : viewport,
+        );
+    }
 
     const bounds = selection?.bounds ?? initialBounds;
     const estimate = estimateNewArea(bounds, areas, freeDiskBytes);
@@ -85,7 +102,7 @@ export function AddAreaScreen({
                     overlays={overlays}
                     isRotationEnabled={false}
                     onCameraChange={setCamera}
-                    onCameraIdle={setCamera}
+                    onCameraIdle={handleCameraIdle}
                 />
                 {selection && (
                     <SelectionFrame

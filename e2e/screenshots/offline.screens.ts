@@ -1,0 +1,89 @@
+import { getBoundsAround } from '../../app/src/domain/geometry';
+import { signIn } from '../support/account';
+import {
+    addArea,
+    downloadArea,
+    findHikingRoute,
+    findLeanTo,
+    getAreaCard,
+    KUOPIO,
+    postReadyArea,
+    showOnMap,
+    stallTilesAt,
+} from '../support/offline';
+import { expect } from '../support/phone';
+import { test } from './capture';
+
+const NUUKSIO = { lat: 60.31, lon: 24.5 };
+const KOLI = { lat: 63.09, lon: 29.8 };
+const REPOVESI = { lat: 61.18, lon: 26.88 };
+const SAARISELKA = { lat: 68.25, lon: 28.1 };
+
+test('offline-areas', async ({ phone, capture }) => {
+    await phone.openTab('Offline');
+    await capture('signed-out');
+    const { token } = await signIn(phone);
+    await capture('empty');
+
+    await downloadArea(phone, 'Nuuksio', NUUKSIO, 8000);
+    await phone.page.clock.setSystemTime(Date.now() + 31 * 24 * 60 * 60 * 1000);
+    await stallTilesAt(phone, 20);
+    await addArea(phone, 'Koli', KOLI);
+    await expect(getAreaCard(phone, 'Koli')).toContainText('20%');
+    await phone.setConnection('airplane');
+    await expect(getAreaCard(phone, 'Koli')).toContainText('Connection lost');
+    await phone.setConnection('wifi');
+    await stallTilesAt(phone, null);
+    await downloadArea(phone, 'Urho Kekkonen park', SAARISELKA, 30_000);
+    await stallTilesAt(phone, 60);
+    await addArea(phone, 'Repovesi', REPOVESI);
+    await expect(getAreaCard(phone, 'Repovesi')).toContainText('60%');
+    await capture('list');
+
+    await addArea(phone, 'Kuopio', KUOPIO);
+    await postReadyArea(token, 'Pallas', getBoundsAround({ lat: 68.05, lon: 24.05 }, 10_000));
+    await phone.page.evaluate(() => window.preview.services.offlineAreas.synchronize());
+    await phone.getButton('Options for Repovesi').click();
+    await capture('menu');
+});
+
+test('offline-add-area', async ({ phone, capture }) => {
+    await signIn(phone);
+    await phone.openTab('Offline');
+    await phone.getButton('Add area').click();
+    await expect(phone.page.getByRole('group', { name: /^Places: \d/ })).toBeVisible();
+    await capture('selection');
+    await phone.getButton('Continue').click();
+    await capture('confirmation');
+    await phone.getButton('Cancel').click();
+    await phone.getButton('Back').click();
+
+    const line = { type: 'MultiLineString' as const, coordinates: [] };
+    await phone.navigate('AddArea', {
+        bounds: getBoundsAround(KUOPIO, 150_000),
+        name: 'Savo',
+        line,
+    });
+    await capture('too-large');
+    await phone.getButton('Back').click();
+
+    await phone.navigate('RouteDetail', { routeId: (await findHikingRoute(KOLI)).id });
+    await phone.getButton(/^Download for offline use/).click();
+    await capture('route');
+});
+
+test('offline-map', async ({ phone, capture }) => {
+    await signIn(phone);
+    await downloadArea(phone, 'Kuopio', KUOPIO, 8000);
+    await phone.setConnection('airplane');
+    await phone.launch();
+    await showOnMap(phone, KUOPIO, 10_000);
+    await capture('inside');
+    await showOnMap(phone, { lat: KUOPIO.lat + 0.13, lon: KUOPIO.lon }, 14_000);
+    await capture('outside');
+    await phone.navigate('PlaceDetail', { placeId: (await findLeanTo(NUUKSIO)).id });
+    await capture('place-not-downloaded');
+    await phone.navigate('Home', { screen: 'Offline' });
+    await phone.getButton('Add area').click();
+    await capture('no-connection');
+});
