@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Bounds } from '../domain/geometry';
 import type { MarkerTile } from '../domain/markers/tile';
 import { findTileReferences } from '../services/markers/markerService';
+import { hasTileAt } from '../services/markers/tileStore';
 import { useGuestServices, useObservable, useIsOnline } from './services';
 import { useDatasetRefresh } from './useDataset';
 
@@ -33,8 +34,7 @@ export function useMarkerTiles(bounds: Bounds | null): MarkerTiles {
     });
 
     const isComplete =
-        dataset !== null &&
-        references.every(({ x, y }) => tiles.some((tile) => tile.x === x && tile.y === y));
+        dataset !== null && references.every((reference) => hasTileAt(tiles, reference));
     const activeQuery = dataset ? tileQuery : datasetQuery;
     const isLoading = bounds === null || (!isComplete && activeQuery.isFetching);
     return {

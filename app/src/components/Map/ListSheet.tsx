@@ -27,6 +27,9 @@ export const COLLAPSED_LIST_HEIGHT = SHEET_HANDLE_HEIGHT + HEADER_HEIGHT;
 interface ListSheetProps {
     markers: VisibleMarkers;
     center: Position | undefined;
+    expandedHeight: number;
+    isExpanded: boolean;
+    onExpandedChange: (isExpanded: boolean) => void;
     /** For a row without a stored record: the marker is then all there is to show. */
     onOpenMarker: (marker: Marker) => void;
     onShowFinland: () => void;
@@ -36,6 +39,9 @@ interface ListSheetProps {
 export function ListSheet({
     markers,
     center,
+    expandedHeight,
+    isExpanded,
+    onExpandedChange,
     onOpenMarker,
     onShowFinland,
 }: ListSheetProps): ReactElement {
@@ -45,7 +51,8 @@ export function ListSheet({
     const isOnline = useIsOnline();
     const isPanel = useHasSidePanel();
     const sheetRef = useRef<BottomSheet>(null);
-    const [isExpanded, setIsExpanded] = useState(false);
+    // The sheet reopens as it was left when a place's sheet has replaced it in between.
+    const [initialIndex] = useState(isExpanded ? 1 : 0);
     const collapse = (): void => sheetRef.current?.collapse();
     useAndroidBack(collapse, isExpanded && !isPanel);
 
@@ -78,7 +85,13 @@ export function ListSheet({
                     <Skeleton />
                 ) : (
                     (isExpanded || isPanel) && (
-                        <EmptyList markers={markers} onShowFinland={onShowFinland} />
+                        <EmptyList
+                            markers={markers}
+                            onShowFinland={() => {
+                                collapse();
+                                onShowFinland();
+                            }}
+                        />
                     )
                 )}
             </SheetScrollView>
@@ -88,8 +101,9 @@ export function ListSheet({
     return (
         <MapSheet
             ref={sheetRef}
-            snapPoints={[COLLAPSED_LIST_HEIGHT, '55%', '100%']}
-            onIndexChange={(index) => setIsExpanded(index > 0)}
+            snapPoints={[COLLAPSED_LIST_HEIGHT, expandedHeight, '100%']}
+            initialIndex={initialIndex}
+            onIndexChange={(index) => onExpandedChange(index > 0)}
         >
             <View style={styles.header}>
                 {status === 'loading' && <ActivityIndicator color={colors.heading} aria-hidden />}

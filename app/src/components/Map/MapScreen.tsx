@@ -40,14 +40,17 @@ export function MapScreen(): ReactElement {
     const mapRef = useRef<MapController>(null);
     const [restoredCamera] = useState(store.getState().camera);
     const { viewport, region, handleCameraChange, handleCameraIdle } = useMapViewport();
-    const { layouts, handleScreenLayout, setSearchControlsHeight } = useMapLayout();
+    const { layouts, expandedListHeight, handleScreenLayout, setSearchControlsHeight } =
+        useMapLayout();
     const { placeId, place, selectPlace, clearSelection } = usePlaceSelection();
     const [chooserGroups, setChooserGroups] = useState<MarkerGroup[] | null>(null);
+    const [isListExpanded, setIsListExpanded] = useState(false);
     const markers = useVisibleMarkers(region, viewport, layouts.list.insets);
     const { zoom = 0, heading = 0 } = viewport ?? {};
     const labels = useLabelRecords(markers.groupsInView, zoom);
 
-    const sheetName: SheetName = placeId ? 'place' : chooserGroups ? 'chooser' : 'list';
+    const listName = isListExpanded ? 'expandedList' : 'list';
+    const sheetName: SheetName = placeId ? 'place' : chooserGroups ? 'chooser' : listName;
     const { insets, hasSearchControls } = layouts[sheetName];
 
     function closeSheets(): void {
@@ -87,7 +90,7 @@ export function MapScreen(): ReactElement {
             !group.marker && findSplitView(markers.tiles, store.getState().filters, group, zoom);
         if (splitView) {
             closeSheets();
-            mapRef.current?.moveTo({ ...splitView, heading }, layouts.list.insets);
+            mapRef.current?.moveTo({ ...splitView, heading }, layouts[listName].insets);
         } else if (group.marker && overlappingGroups.length === 1) {
             setChooserGroups(null);
             openMarker(group.marker);
@@ -122,7 +125,7 @@ export function MapScreen(): ReactElement {
             <MapHeader
                 left={insets.left}
                 viewport={viewport}
-                hiddenUnknownCount={sheetName === 'list' ? markers.hiddenUnknownCount : 0}
+                hiddenUnknownCount={sheetName === listName ? markers.hiddenUnknownCount : 0}
                 hasSearchControls={hasSearchControls}
                 onSearchControlsLayout={setSearchControlsHeight}
             />
@@ -153,6 +156,9 @@ export function MapScreen(): ReactElement {
                 <ListSheet
                     markers={markers}
                     center={viewport?.center}
+                    expandedHeight={expandedListHeight}
+                    isExpanded={isListExpanded}
+                    onExpandedChange={setIsListExpanded}
                     onOpenMarker={openMarker}
                     onShowFinland={() => showBounds(FINLAND_BOUNDS)}
                 />

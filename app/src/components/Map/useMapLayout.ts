@@ -11,8 +11,9 @@ import { SEARCH_CONTROLS_HEIGHT } from './MapHeader';
 
 /** With less map than this between them and a sheet, the search bar and the chips make way. */
 const MIN_MAP_HEIGHT = 160;
+const EXPANDED_LIST_SHARE = 0.55;
 
-export type SheetName = 'list' | 'chooser' | 'place';
+export type SheetName = 'list' | 'expandedList' | 'chooser' | 'place';
 
 interface SheetLayout {
     insets: MapInsets;
@@ -21,6 +22,7 @@ interface SheetLayout {
 
 interface MapLayout {
     layouts: Record<SheetName, SheetLayout>;
+    expandedListHeight: number;
     handleScreenLayout: (event: LayoutChangeEvent) => void;
     setSearchControlsHeight: (height: number) => void;
 }
@@ -30,6 +32,7 @@ export function useMapLayout(): MapLayout {
     const safeAreaTop = useSafeAreaInsets().top;
     const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
     const [searchControlsHeight, setSearchControlsHeight] = useState(SEARCH_CONTROLS_HEIGHT);
+    const expandedListHeight = Math.round(screenHeight * EXPANDED_LIST_SHARE);
     const top = safeAreaTop + searchControlsHeight;
 
     function fitSearchControls(insets: MapInsets): SheetLayout {
@@ -41,8 +44,10 @@ export function useMapLayout(): MapLayout {
     }
 
     return {
+        expandedListHeight,
         layouts: {
             list: { insets: useMapInsets(top, COLLAPSED_LIST_HEIGHT), hasSearchControls: true },
+            expandedList: fitSearchControls(useMapInsets(top, expandedListHeight)),
             chooser: fitSearchControls(useMapInsets(top, CHOOSER_HEIGHT)),
             place: fitSearchControls(useMapInsets(top, PLACE_SHEET_HEIGHT)),
         },

@@ -16,7 +16,7 @@ import type { RecordSummary } from '../Record/RecordRow';
 export const LIST_PAGE_SIZE = 50;
 /** The most ids that `GET /markers/records` accepts. More labels would not fit on a screen. */
 const MAX_LABEL_COUNT = 200;
-const MIN_LABEL_ZOOM = 11;
+const MIN_LABEL_ZOOM = 10;
 
 /** Keyed by `getMarkerKey`. */
 export type RecordsByMarker = Readonly<Record<string, RecordSummary | undefined>>;

@@ -3,7 +3,7 @@
 import { MAP_CATEGORIES, type MapCategory } from '../categories';
 import type { Filters } from '../filters';
 import { buildGrid, type Cell, type Grid } from './grid';
-import { DEPENDENCY_RADIUS_CELLS, mergeCells } from './merging';
+import { DEPENDENCY_RADIUS, mergeCells } from './merging';
 import { countMatches, findMatches } from './selection';
 import type { Marker, MarkerTile } from './tile';
 import {
@@ -21,7 +21,6 @@ export const MAX_INDIVIDUAL_MARKERS = 500;
 /** The least distance between two clusters. It exceeds the diameter of the largest. */
 export const CLUSTER_SPACING_PT = 56;
 export const ZOOM_STEP = 0.5;
-const PAN_MARGIN_CELLS = 2;
 
 /** One marker, or a cluster when `count` is over 1. */
 export interface MarkerGroup extends WorldPoint {
@@ -45,13 +44,15 @@ function getCellSize(zoom: number): number {
 
 export function getRegion(viewBox: WorldBox, viewZoom: number): Region {
     const zoom = Math.floor(viewZoom / ZOOM_STEP) * ZOOM_STEP;
-    const margin = PAN_MARGIN_CELLS * getCellSize(zoom);
-    return { ...snapBox(expandBox(viewBox, margin), margin), zoom };
+    const cellSize = getCellSize(zoom);
+    return { ...snapBox(expandBox(viewBox, cellSize), 2 * cellSize), zoom };
 }
 
 /** Returns the area whose markers affect the clusters of `region`. */
 export function getDependencyBox(region: Region): WorldBox {
-    return expandBox(region, DEPENDENCY_RADIUS_CELLS * getCellSize(region.zoom));
+    const cellSize = getCellSize(region.zoom);
+    const { columnCount, rowCount } = DEPENDENCY_RADIUS;
+    return expandBox(region, columnCount * cellSize, rowCount * cellSize);
 }
 
 function countCategories(categories: MapCategory[]): number[] {
@@ -105,7 +106,7 @@ function buildClusters(
 ): MarkerGroup[] {
     const cellSize = getCellSize(region.zoom);
     const grid = buildGrid(tiles, filters, getDependencyBox(region), cellSize);
-    const groups = mergeCells(grid.cells)
+    const groups = mergeCells(grid)
         .filter((cells) => containsPoint(region, cells[0]))
         .map((cells) => buildCluster(grid, cells, cellSize));
     // Only a very large window has room for this many.

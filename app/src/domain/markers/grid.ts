@@ -24,6 +24,8 @@ export interface Cell extends WorldPoint {
 export interface Grid {
     /** In rows from the north-west. */
     cells: Cell[];
+    /** Including the empty cells. */
+    cellCount: number;
     /** Returns a count per entry of `MAP_CATEGORIES`. */
     countCategories(cells: Cell[]): number[];
     readFirstMarker(cell: Cell): Marker;
@@ -145,6 +147,7 @@ export function buildGrid(
     );
     return {
         cells: collectCells(sums),
+        cellCount,
         countCategories: (cells) => countCategories(sums, cells),
         readFirstMarker: ({ index }) => readMarker(...sums.firstMarkers[index]),
     };

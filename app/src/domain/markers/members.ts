@@ -113,12 +113,13 @@ export function findOverlappingGroups(
 /** Shares the quarters of a cluster's ring among its categories, by the Sainte-Laguë method. */
 export function getRingCategories({ categoryCounts }: MarkerGroup): MapCategory[] {
     const quotients = categoryCounts.slice();
+    const divisors = new Array<number>(quotients.length).fill(1);
     const indexes: number[] = [];
-    while (indexes.length < RING_SEGMENT_COUNT) {
-        const winner = quotients.indexOf(Math.max(...quotients));
+    for (let segment = 0; segment < RING_SEGMENT_COUNT; segment++) {
+        const winner = quotients.indexOf(Math.max.apply(null, quotients));
         indexes.push(winner);
-        const segmentCount = indexes.filter((index) => index === winner).length;
-        quotients[winner] = categoryCounts[winner] / (2 * segmentCount + 1);
+        divisors[winner] += 2;
+        quotients[winner] = categoryCounts[winner] / divisors[winner];
     }
     return indexes.sort((first, second) => first - second).map((index) => MAP_CATEGORIES[index]);
 }

@@ -7,43 +7,61 @@
  * cluster depends only on the cells around it. That is why panning never regroups one.
  */
 
-import { type Cell, getSquaredDistance } from './grid';
+import { type Cell, getSquaredDistance, type Grid } from './grid';
 
 const PHASE_COUNT = 5;
 
-/** A cluster depends on cells this far away: one per phase, one to join, one to be joined. */
-export const DEPENDENCY_RADIUS_CELLS = PHASE_COUNT + 2;
+/**
+ * How far away a cell can affect a cluster: one step per phase, one to join and one to be joined.
+ * The two classes of a row reach each other only sideways, which saves two steps vertically.
+ */
+export const DEPENDENCY_RADIUS = { columnCount: PHASE_COUNT + 2, rowCount: PHASE_COUNT };
+
+function isLocalMaximum({ neighbours, count }: Cell): boolean {
+    for (let index = 0; index < neighbours.length; index++) {
+        if (neighbours[index].count >= count) {
+            return false;
+        }
+    }
+    return true;
+}
 
 function getPhase(cell: Cell): number {
-    const isLocalMaximum = cell.neighbours.every((neighbour) => neighbour.count < cell.count);
-    return isLocalMaximum ? 0 : 1 + (cell.column & 1) + 2 * (cell.row & 1);
+    return isLocalMaximum(cell) ? 0 : 1 + (cell.column & 1) + 2 * (cell.row & 1);
+}
+
+/** Returns the nearest of the clusters whose centres are neighbours of `cell`. */
+function findNearestCluster(cell: Cell, clustersByCenter: Cell[][]): Cell[] | undefined {
+    let nearest: Cell[] | undefined;
+    for (let index = 0; index < cell.neighbours.length; index++) {
+        const cluster = clustersByCenter[cell.neighbours[index].index];
+        if (
+            cluster &&
+            (!nearest ||
+                getSquaredDistance(cell, cluster[0]) < getSquaredDistance(cell, nearest[0]))
+        ) {
+            nearest = cluster;
+        }
+    }
+    return nearest;
 }
 
 /** Returns the cells of each cluster, with its centre first. */
-export function mergeCells(cells: Cell[]): Cell[][] {
+export function mergeCells({ cells, cellCount }: Grid): Cell[][] {
     const phases = Array.from({ length: PHASE_COUNT }, (): Cell[] => []);
     cells.forEach((cell) => phases[getPhase(cell)].push(cell));
 
-    const clustersByCenter = new Map<Cell, Cell[]>();
-    const isCenter = (cell: Cell): boolean => clustersByCenter.has(cell);
+    const clusters: Cell[][] = [];
+    const clustersByCenter = new Array<Cell[]>(cellCount);
     const otherCells: Cell[] = [];
     phases.flat().forEach((cell) => {
-        if (cell.neighbours.some(isCenter)) {
+        if (findNearestCluster(cell, clustersByCenter)) {
             otherCells.push(cell);
         } else {
-            clustersByCenter.set(cell, [cell]);
+            clustersByCenter[cell.index] = [cell];
+            clusters.push(clustersByCenter[cell.index]);
         }
     });
-
-    otherCells.forEach((cell) => {
-        const nearestCenter = cell.neighbours
-            .filter(isCenter)
-            .reduce((nearest, center) =>
-                getSquaredDistance(cell, center) < getSquaredDistance(cell, nearest)
-                    ? center
-                    : nearest,
-            );
-        clustersByCenter.get(nearestCenter)?.push(cell);
-    });
-    return Array.from(clustersByCenter.values());
+    otherCells.forEach((cell) => findNearestCluster(cell, clustersByCenter)?.push(cell));
+    return clusters;
 }

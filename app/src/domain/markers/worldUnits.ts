@@ -70,12 +70,16 @@ export function overlapsBox(first: WorldBox, second: WorldBox): boolean {
     );
 }
 
-export function expandBox({ left, top, right, bottom }: WorldBox, margin: number): WorldBox {
+export function expandBox(
+    { left, top, right, bottom }: WorldBox,
+    xMargin: number,
+    yMargin = xMargin,
+): WorldBox {
     return {
-        left: left - margin,
-        top: top - margin,
-        right: right + margin,
-        bottom: bottom + margin,
+        left: left - xMargin,
+        top: top - yMargin,
+        right: right + xMargin,
+        bottom: bottom + yMargin,
     };
 }
 

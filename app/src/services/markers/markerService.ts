@@ -71,8 +71,8 @@ export function createMarkerService(
     // Lazy, so that the background location task does not decode the tiles.
     function restoreCache(): Promise<void> {
         restoration ??= readJson(keyValues, DATASET_KEY, datasetSchema)
-            .then(dataset.setValue)
-            .then(tileStore.restoreTiles)
+            // The dataset comes last: once it is set, a tile that is absent counts as missing.
+            .then((stored) => tileStore.restoreTiles().finally(() => dataset.setValue(stored)))
             .catch(console.warn);
         return restoration;
     }
@@ -99,8 +99,8 @@ export function createMarkerService(
             appliedRequestNumber = requestNumber;
             if (isChanged) {
                 dataset.setValue(received);
-                await tileStore.removeUnlistedTiles(received.tiles);
-                await writeJson(keyValues, DATASET_KEY, received);
+                await tileStore.setCurrentReferences(received.tiles);
+                await writeJson(keyValues, DATASET_KEY, received).catch(console.warn);
             }
         }
         return dataset.getValue() ?? received;

@@ -1,6 +1,6 @@
 import { type ApiClient, readData } from '../../api/client';
 import { decodeTile, type MarkerTile, type TileReference } from '../../domain/markers/tile';
-import type { MarkerTileCache } from '../../storage/markerTiles';
+import type { MarkerTileCache, StoredTile } from '../../storage/markerTiles';
 import { createObservable, type Observable } from '../observable';
 
 // A request's timeout starts when it is made, so more would expire while queued on a slow link.
@@ -11,27 +11,34 @@ interface TileStore {
     restoreTiles: () => Promise<void>;
     /** Keeps the tiles that arrived when another fails or `signal` aborts. */
     downloadTiles: (references: TileReference[], signal?: AbortSignal) => Promise<void>;
-    removeUnlistedTiles: (references: TileReference[]) => Promise<void>;
+    /** Drops the tiles that no longer exist, and from now on ignores responses for other hashes. */
+    setCurrentReferences: (references: TileReference[]) => Promise<void>;
 }
 
-function hasSameCoordinates(first: TileReference, second: TileReference): boolean {
-    return first.x === second.x && first.y === second.y;
+interface Download {
+    stored: StoredTile;
+    decoded: MarkerTile;
+}
+
+export function hasTileAt(tiles: readonly TileReference[], { x, y }: TileReference): boolean {
+    return tiles.some((tile) => tile.x === x && tile.y === y);
+}
+
+function hasHash(tiles: readonly TileReference[], { hash }: TileReference): boolean {
+    return tiles.some((tile) => tile.hash === hash);
 }
 
 /** The decoded tiles in memory, backed by `cache`. */
 export function createTileStore(api: ApiClient, cache: MarkerTileCache | null): TileStore {
     const tiles = createObservable<readonly MarkerTile[]>([]);
-    let listedReferences: TileReference[] | null = null;
+    let currentReferences: TileReference[] | null = null;
 
-    const isLoaded = ({ hash }: TileReference): boolean =>
-        tiles.getValue().some((tile) => tile.hash === hash);
-    const isOutdated = ({ hash }: TileReference): boolean =>
-        listedReferences !== null && !listedReferences.some((listed) => listed.hash === hash);
+    function addTiles(newTiles: MarkerTile[]): void {
+        const otherTiles = tiles.getValue().filter((tile) => !hasTileAt(newTiles, tile));
+        tiles.setValue([...otherTiles, ...newTiles]);
+    }
 
-    async function downloadTile(
-        reference: TileReference,
-        signal?: AbortSignal,
-    ): Promise<MarkerTile> {
+    async function downloadTile(reference: TileReference, signal?: AbortSignal): Promise<Download> {
         const buffer = await readData(
             api.GET('/markers/tiles/{hash}', {
                 params: { path: { hash: reference.hash } },
@@ -40,39 +47,36 @@ export function createTileStore(api: ApiClient, cache: MarkerTileCache | null): 
             }),
         );
         const bytes = new Uint8Array(buffer);
-        const tile = decodeTile(reference, bytes);
-        if (!isOutdated(reference)) {
+        return { stored: { ...reference, bytes }, decoded: decodeTile(reference, bytes) };
+    }
+
+    async function acceptDownloads(downloads: Download[]): Promise<void> {
+        const accepted = downloads.filter(
+            ({ stored }) => !currentReferences || hasHash(currentReferences, stored),
+        );
+        if (accepted.length > 0) {
+            addTiles(accepted.map(({ decoded }) => decoded));
             // A full disk must not keep the markers off the map.
-            await cache?.writeTile({ ...reference, bytes }).catch(console.warn);
+            await cache?.writeTiles(accepted.map(({ stored }) => stored)).catch(console.warn);
         }
-        return tile;
     }
 
     async function downloadTiles(references: TileReference[], signal?: AbortSignal): Promise<void> {
-        const queue = references.filter((reference) => !isLoaded(reference));
-        const downloadedTiles: MarkerTile[] = [];
+        const queue = references.filter((reference) => !hasHash(tiles.getValue(), reference));
+        const downloads: Download[] = [];
         const drainQueue = async (): Promise<void> => {
             for (let next = queue.shift(); next; next = queue.shift()) {
-                downloadedTiles.push(await downloadTile(next, signal));
+                downloads.push(await downloadTile(next, signal));
             }
         };
         const outcomes = await Promise.allSettled(
             Array.from({ length: MAX_CONCURRENT_DOWNLOADS }, drainQueue),
         );
         // One update for the batch: clusters would otherwise regroup as each tile arrives.
-        addTiles(downloadedTiles.filter((tile) => !isOutdated(tile)));
+        await acceptDownloads(downloads);
         const failure = outcomes.find((outcome) => outcome.status === 'rejected');
         if (failure) {
             throw failure.reason;
-        }
-    }
-
-    function addTiles(newTiles: MarkerTile[]): void {
-        if (newTiles.length > 0) {
-            const otherTiles = tiles
-                .getValue()
-                .filter((tile) => !newTiles.some((newTile) => hasSameCoordinates(tile, newTile)));
-            tiles.setValue([...otherTiles, ...newTiles]);
         }
     }
 
@@ -83,16 +87,14 @@ export function createTileStore(api: ApiClient, cache: MarkerTileCache | null): 
             const storedTiles = (await cache?.readTiles()) ?? [];
             addTiles(storedTiles.map((stored) => decodeTile(stored, stored.bytes)));
         },
-        removeUnlistedTiles: async (references) => {
-            listedReferences = references;
-            const isListed = (tile: TileReference): boolean =>
-                references.some((reference) => hasSameCoordinates(tile, reference));
-            const unlistedTiles = tiles.getValue().filter((tile) => !isListed(tile));
-            if (unlistedTiles.length > 0) {
-                tiles.setValue(tiles.getValue().filter(isListed));
+        setCurrentReferences: async (references) => {
+            currentReferences = references;
+            const removedTiles = tiles.getValue().filter((tile) => !hasTileAt(references, tile));
+            if (removedTiles.length > 0) {
+                tiles.setValue(tiles.getValue().filter((tile) => hasTileAt(references, tile)));
             }
-            for (const tile of unlistedTiles) {
-                await cache?.deleteTile(tile);
+            for (const tile of removedTiles) {
+                await cache?.deleteTile(tile).catch(console.warn);
             }
         },
     };

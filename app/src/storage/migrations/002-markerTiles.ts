@@ -3,6 +3,6 @@ export const CREATE_MARKER_TILES = `
         x INTEGER NOT NULL,
         y INTEGER NOT NULL,
         hash TEXT NOT NULL,
-        bytes BLOB NOT NULL,
+        base64 TEXT NOT NULL,
         PRIMARY KEY (x, y)
     )`;
