@@ -1,6 +1,7 @@
 import pytest
 
 from tests.directions.road_map import get_point
+from tuvalle.coordinates import Position
 
 
 def list_steps(directions):
@@ -123,3 +124,15 @@ def test_ramp_is_announced_where_the_motorway_leaves_the_extract(road_map):
     road_map.add_road((1500, -100), (0, -100), (0, 0))
 
     assert list_maneuvers(road_map.import_and_plan((500, 0), (1000, -100)))[1] == "ramp_right"
+
+
+def test_line_follows_a_road_of_many_edges_against_its_direction(road_map):
+    bends = [(x, 200 * (x // 500 % 2)) for x in range(0, 3001, 500)]
+    road_map.add_road(*bends, highway="secondary", name="Mutkatie")
+    for x, y in bends:
+        road_map.add_road((x, y), (x, y - 100), highway="service")
+
+    directions = road_map.import_and_plan(bends[-1], bends[0])
+
+    points = [get_point(Position(lat, lon)) for lon, lat in directions.geometry.coordinates]
+    assert points == bends[::-1]

@@ -4,6 +4,8 @@ import math
 from dataclasses import dataclass
 from itertools import pairwise
 
+import shapely
+
 from tuvalle.directions.adjacency import Adjacency
 from tuvalle.directions.maneuvers import choose_maneuver
 from tuvalle.directions.projection import unproject_points
@@ -23,8 +25,13 @@ class Leg:
 def build_steps(
     adjacency: Adjacency, traversals: list[Traversal], end: RoadPoint
 ) -> list[DirectionsStep]:
-    steps = [build_step(leg) for leg in split_legs(adjacency, traversals)]
-    lon, lat = unproject_points(end.point.coords)[0]
+    legs = split_legs(adjacency, traversals)
+    starts = [
+        RoadPoint(leg.traversals[0].stretch, leg.traversals[0].start_fraction) for leg in legs
+    ]
+    points = shapely.get_coordinates([road_point.point for road_point in (*starts, end)])
+    *positions, (lon, lat) = unproject_points(points).tolist()
+    steps = [build_step(leg, *position) for leg, position in zip(legs, positions, strict=True)]
     arrival = DirectionsStep(
         maneuver=Maneuver.ARRIVE,
         lat=lat,
@@ -60,11 +67,10 @@ def split_legs(adjacency: Adjacency, traversals: list[Traversal]) -> list[Leg]:
     return legs
 
 
-def build_step(leg: Leg) -> DirectionsStep:
+def build_step(leg: Leg, lon: float, lat: float) -> DirectionsStep:
     first = leg.traversals[0]
     # A roundabout's step is about the road that leaves it.
     main = next((item for item in leg.traversals if not item.stretch.is_roundabout), first)
-    lon, lat = unproject_points(RoadPoint(first.stretch, first.start_fraction).point.coords)[0]
     return DirectionsStep(
         maneuver=leg.maneuver,
         lat=lat,

@@ -11,8 +11,6 @@ from tuvalle.directions.adjacency import Adjacency
 from tuvalle.directions.models import RoadEdge
 from tuvalle.directions.roads import RoadClass
 
-LINE_TOLERANCE_M = 2
-
 
 class Stretch(NamedTuple):
     """The fields between the ids and `wkb` mean what they do in `RoadEdge`."""
@@ -47,7 +45,7 @@ def load_edges(session: Session, query: Select[*tuple[Any, ...]]) -> list[Stretc
 
 
 # A 1,000 km trip has thousands of edges, and PostgreSQL joins them far faster than Python would.
-SELECT_STRETCHES = text(f"""
+SELECT_STRETCHES = text("""
     WITH arcs AS (
         SELECT id, tail, head, ordinality, length_m, duration_s, road_class, name, number,
             is_roundabout,
@@ -79,14 +77,16 @@ SELECT_STRETCHES = text(f"""
         (array_agg(head_bearing ORDER BY ordinality DESC))[1],
         sum(length_m), sum(duration_s), road_class, name, number,
         true AS allows_forward, false AS allows_backward, is_roundabout,
-        ST_AsBinary(ST_Simplify(ST_MakeLine(line ORDER BY ordinality), {LINE_TOLERANCE_M}, true))
+        ST_AsBinary(ST_Simplify(ST_MakeLine(line ORDER BY ordinality), :tolerance_m, true))
     FROM numbered_arcs
     GROUP BY stretch, road_class, name, number, is_roundabout
     ORDER BY stretch
 """).columns(road_class=RoadEdge.road_class.type)
 
 
-def load_stretches(session: Session, adjacency: Adjacency, nodes: list[int]) -> list[Stretch]:
+def load_stretches(
+    session: Session, adjacency: Adjacency, nodes: list[int], tolerance_m: float
+) -> list[Stretch]:
     """Return the path through `nodes` as stretches that point in the direction of travel."""
     if len(nodes) < 2:
         return []
@@ -99,4 +99,5 @@ def load_stretches(session: Session, adjacency: Adjacency, nodes: list[int]) -> 
     }
     # The driver takes longer to adapt lists of this size than the query takes to run.
     literals = {name: "{" + ",".join(map(str, values)) + "}" for name, values in columns.items()}
-    return list(map(Stretch._make, session.execute(SELECT_STRETCHES, literals)))
+    rows = session.execute(SELECT_STRETCHES, {**literals, "tolerance_m": tolerance_m})
+    return list(map(Stretch._make, rows))

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
+import numpy as np
 import shapely
 from shapely.ops import substring
 from sqlalchemy.orm import Session
@@ -14,6 +15,8 @@ from tuvalle.directions.stretches import Stretch, load_stretches
 
 # The first and last edge are left out when less of them is driven.
 MIN_TRAVERSAL_M = 0.5
+# The line is simplified by a metre per hour of driving, which keeps a long trip's response small.
+LINE_TOLERANCE_RANGE_M = (1, 10)
 
 
 @dataclass(frozen=True)
@@ -105,7 +108,9 @@ def find_traversals(
         first, middle, last = [direct], [], []
     else:
         first, last = [departures[path.nodes[0]]], [arrivals[path.nodes[-1]]]
-        middle = [Traversal(item, 0, 1) for item in load_stretches(session, adjacency, path.nodes)]
+        tolerance_m = float(np.clip(path.cost_s / 3600, *LINE_TOLERANCE_RANGE_M))
+        stretches = load_stretches(session, adjacency, path.nodes, tolerance_m)
+        middle = [Traversal(stretch, 0, 1) for stretch in stretches]
     return [*drop_negligible(first), *middle, *drop_negligible(last)]
 
 

@@ -22,7 +22,7 @@ from tuvalle.errors import ApiError
 
 MAX_PENDING_COUNT = 32
 # Map requests get the processor first.
-NICENESS = 10
+NICENESS = 5
 
 planner = DirectionsPlanner()
 
