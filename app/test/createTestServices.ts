@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { NetworkState } from '../src/services/coreServices';
 import { createObservable } from '../src/services/observable';
 import { type Adapters, createServices } from '../src/services/services';
 import { createFakeAccountAdapters } from './fakes/account';
@@ -24,7 +25,7 @@ export function createTestServices(overrides: Partial<Adapters> = {}) {
         },
         MapView: FakeMapView,
         location: createFakeLocation(overrides.getTime ?? Date.now),
-        network: createObservable({ isOnline: true, isMetered: false }),
+        network: createObservable<NetworkState>({ isOnline: true, isMetered: false }),
         deviceLanguageTags: ['en-GB'],
         getTime: () => Date.now(),
         createUuid: () => randomUUID(),

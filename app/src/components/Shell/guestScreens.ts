@@ -1,5 +1,7 @@
+import { creditsScreens } from '../Credits/screens';
 import { directionsScreens } from '../Directions/screens';
 import { mapScreens } from '../Map/screens';
+import { photoScreens } from '../Photos/screens';
 import { PlaceScreen } from '../Place/PlaceScreen';
 import { reportScreens } from '../Reports/screens';
 import { RouteDetailScreen } from '../Route/RouteDetailScreen';
@@ -11,4 +13,6 @@ export const guestScreens = {
     ...mapScreens,
     ...directionsScreens,
     ...reportScreens,
+    ...photoScreens,
+    ...creditsScreens,
 };

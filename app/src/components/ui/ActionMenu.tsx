@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -22,19 +22,30 @@ interface ActionMenuProps {
 
 export function ActionMenu({ title, actions, onDismiss }: ActionMenuProps): ReactElement {
     const { t } = useTranslation();
+    const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
+
+    function runAction(action: MenuAction | null): void {
+        onDismiss();
+        action?.onPress();
+    }
+
+    // An action may open another dialog, which iOS refuses until this one has left the screen.
+    const selectAction = Platform.OS === 'ios' ? setPendingAction : runAction;
     return (
-        <Dialog title={title} onDismiss={onDismiss}>
+        <Dialog
+            title={title}
+            onDismiss={onDismiss}
+            isVisible={!pendingAction}
+            onHidden={() => runAction(pendingAction)}
+        >
             <View>
-                {actions.map(({ label, icon, onPress, isDestructive }) => (
+                {actions.map((action) => (
                     <ListRow
-                        key={label}
-                        title={label}
-                        icon={icon}
-                        isDestructive={isDestructive}
-                        onPress={() => {
-                            onDismiss();
-                            onPress();
-                        }}
+                        key={action.label}
+                        title={action.label}
+                        icon={action.icon}
+                        isDestructive={action.isDestructive}
+                        onPress={() => selectAction(action)}
                     />
                 ))}
             </View>

@@ -9,14 +9,25 @@ import { Text } from './Text';
 interface DialogProps extends PropsWithChildren {
     title: string;
     onDismiss: () => void;
+    isVisible?: boolean;
+    /** iOS only: fires when the dialog has left the screen after `isVisible` turned false. */
+    onHidden?: () => void;
 }
 
 /** A modal card within thumb reach. Mount it to show it. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({
+    title,
+    onDismiss,
+    isVisible = true,
+    onHidden,
+    children,
+}: DialogProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     return (
         <Modal
+            visible={isVisible}
+            onDismiss={onHidden}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
