@@ -1,8 +1,9 @@
 /** Routes and positions for tests, in metres east and north of a point near Kuopio. */
 
 import type { RouteDetail } from '../src/api/types';
-import { METRES_PER_DEGREE, type Position, RADIANS_PER_DEGREE } from '../src/domain/geometry';
+import type { Position } from '../src/domain/geometry';
 import type { RoutePlace } from '../src/domain/route/followedRoute';
+import { moveToward } from './moveToward';
 import { buildPlace } from './records';
 
 export type Point = readonly [x: number, y: number];
@@ -10,8 +11,7 @@ export type Point = readonly [x: number, y: number];
 const ORIGIN = { lat: 62.9, lon: 27.7 };
 
 export function toPosition([x, y]: Point): Position {
-    const lat = ORIGIN.lat + y / METRES_PER_DEGREE;
-    return { lat, lon: ORIGIN.lon + x / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE) };
+    return moveToward(moveToward(ORIGIN, 0, y), 90, x);
 }
 
 /** Returns points about `stepM` apart along `path`, with each of its corners. */

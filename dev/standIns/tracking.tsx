@@ -4,9 +4,11 @@ import {
     createFakeTrackingAdapters,
     type FakeTrackingAdapters,
 } from '@tuvalle/app/test/fakes/tracking';
+import { useEffect } from 'react';
 
 import { SelectControl } from '../panel/SelectControl';
 import type { DeviceStandIn } from './device';
+import { createRouteWalker, SPEEDS_KMH } from './routeWalker';
 import { persistObservable, type StandIn } from './standIn';
 
 const PERMISSIONS: Permission[] = ['undetermined', 'granted', 'denied', 'blocked'];
@@ -45,11 +47,28 @@ export function createTrackingStandIn(device: DeviceStandIn): TrackingStandIn {
         document.documentElement.style.filter = level === null ? '' : 'brightness(0.7)';
     });
 
-    const Controls: TrackingStandIn['Controls'] = () => {
+    const walker = createRouteWalker(device);
+
+    const Controls: TrackingStandIn['Controls'] = ({ services: { following } }) => {
+        const route = useObservable(following.session)?.route;
+        useEffect(() => {
+            const session = following.session.getValue();
+            return session ? walker.walk(session) : undefined;
+        }, [following, route]);
         const options = useObservable(locationTask.options);
         const posted = useObservable(notifications.posted);
         return (
             <>
+                <SelectControl
+                    label="Walk the followed route, km/h"
+                    options={SPEEDS_KMH}
+                    observable={walker.speedKmh}
+                />
+                <SelectControl
+                    label="Stray 150 m to the left"
+                    options={[false, true]}
+                    observable={walker.isOffRoute}
+                />
                 <SelectControl
                     label="Background location"
                     options={PERMISSIONS}

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +33,7 @@ function FollowView({ session }: { session: FollowSession }): ReactElement {
     const { t } = useTranslation(['follow', 'common']);
     const navigation = useNavigation();
     const { following, playHaptic } = useServices();
+    const queryClient = useQueryClient();
     const confirm = useConfirm();
     const showToast = useToast();
     const safeArea = useSafeAreaInsets();
@@ -56,9 +58,12 @@ function FollowView({ session }: { session: FollowSession }): ReactElement {
                 isDestructive: true,
             }));
         if (isConfirmed) {
-            navigation.dispatch(
-                StackActions.popTo('RouteDetail', { routeId: session.route.detail.id }),
-            );
+            const { detail } = session.route;
+            // After a restart with no network, this is the only copy that Route detail can show.
+            queryClient.setQueryData(['route', detail.id], (cached) => cached ?? detail, {
+                updatedAt: 0,
+            });
+            navigation.dispatch(StackActions.popTo('RouteDetail', { routeId: detail.id }));
             await following.stop().catch(showFailure);
         }
     }

@@ -19,8 +19,8 @@ import { RouteContent } from './RouteContent';
 import { RouteMap } from './RouteMap';
 
 const FOOTER_HEIGHT = TOUCH_TARGET + 24;
-const LOW_SHEET_HEIGHT = FOOTER_HEIGHT + 88;
-const OPEN_SHEET_RATIO = 0.58;
+const LOW_SHEET_HEIGHT = 88;
+const OPEN_SHEET_RATIO = 0.48;
 
 export function RouteDetailScreen({
     route: { params },
@@ -31,7 +31,7 @@ export function RouteDetailScreen({
     const safeArea = useSafeAreaInsets();
     const hasSidePanel = useHasSidePanel();
     const sheetHeights = [
-        LOW_SHEET_HEIGHT + safeArea.bottom,
+        LOW_SHEET_HEIGHT,
         Math.round(useWindowDimensions().height * OPEN_SHEET_RATIO),
     ];
     const [isLowered, setIsLowered] = useState(false);
@@ -39,45 +39,55 @@ export function RouteDetailScreen({
     // An observable, so that a drag on the profile renders only the profile and the map.
     const [cursorM] = useState(() => createObservable<number | null>(null));
 
+    const footer = route && (
+        <View
+            style={[
+                styles.footer,
+                { paddingBottom: 12 + safeArea.bottom },
+                hasSidePanel && styles.panelFooter,
+            ]}
+        >
+            <RouteActions route={route} />
+        </View>
+    );
+
     return (
         <View style={styles.screen}>
-            {route && <RouteMap key={route.id} route={route} insets={insets} cursorM={cursorM} />}
-            <View
-                pointerEvents="box-none"
-                style={[styles.toolbar, { top: safeArea.top + 12, left: insets.left + 16 }]}
-            >
-                <BackButton variant="map" />
-                {route && <ShareLinkButton path={`/r/${route.id}`} variant="map" />}
-            </View>
-            <MapSheet
-                snapPoints={[...sheetHeights, '100%']}
-                initialIndex={1}
-                surface="page"
-                onIndexChange={(index) => setIsLowered(index === 0)}
-            >
-                <SheetScrollView key={params.routeId} bottomInset={FOOTER_HEIGHT + safeArea.bottom}>
-                    {route && <RouteContent route={route} cursorM={cursorM} />}
-                    {!route &&
-                        (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
-                </SheetScrollView>
-            </MapSheet>
-            {route && (
+            <View style={styles.mapArea}>
+                {route && (
+                    <RouteMap key={route.id} route={route} insets={insets} cursorM={cursorM} />
+                )}
                 <View
-                    style={[
-                        styles.footer,
-                        { paddingBottom: 12 + safeArea.bottom },
-                        hasSidePanel && styles.panelFooter,
-                    ]}
+                    pointerEvents="box-none"
+                    style={[styles.toolbar, { top: safeArea.top + 12, left: insets.left + 16 }]}
                 >
-                    <RouteActions route={route} />
+                    <BackButton variant="map" />
+                    {route && <ShareLinkButton path={`/r/${route.id}`} variant="map" />}
                 </View>
-            )}
+                <MapSheet
+                    snapPoints={[...sheetHeights, '100%']}
+                    initialIndex={1}
+                    surface="page"
+                    onIndexChange={(index) => setIsLowered(index === 0)}
+                >
+                    <SheetScrollView
+                        key={params.routeId}
+                        bottomInset={hasSidePanel ? FOOTER_HEIGHT : 0}
+                    >
+                        {route && <RouteContent route={route} cursorM={cursorM} />}
+                        {!route &&
+                            (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+                    </SheetScrollView>
+                </MapSheet>
+            </View>
+            {footer}
         </View>
     );
 }
 
 const useStyles = createStyles((colors) => ({
     screen: { flex: 1, backgroundColor: colors.border },
+    mapArea: { flex: 1, overflow: 'hidden' },
     toolbar: {
         position: 'absolute',
         right: 16,
@@ -85,10 +95,6 @@ const useStyles = createStyles((colors) => ({
         justifyContent: 'space-between',
     },
     footer: {
-        position: 'absolute',
-        left: 0,
-        bottom: 0,
-        width: '100%',
         paddingTop: 12,
         paddingHorizontal: PAGE_MARGIN,
         flexDirection: 'row',
@@ -98,5 +104,5 @@ const useStyles = createStyles((colors) => ({
         borderTopColor: colors.border,
         backgroundColor: colors.card,
     },
-    panelFooter: { width: SIDE_PANEL_WIDTH },
+    panelFooter: { position: 'absolute', left: 0, bottom: 0, width: SIDE_PANEL_WIDTH },
 }));

@@ -14,8 +14,8 @@ import type { RoutePoint } from './routeIndex';
 /** Between walking back for a glove (50 m) and turning around (200 m), clear of GPS noise. */
 const REVERSAL_DISTANCE_M = 150;
 const SETTLING_DISTANCE_M = 75;
-/** Once the direction is settled, only hypotheses this close to the best remain. */
-const SETTLING_MARGIN = 30;
+/** Settling drops the hypotheses that have gone backwards by this much more than the best. */
+const SETTLING_BACKTRACK_M = 30;
 /** A pass that is farther than the nearest one by less than this is no less likely. */
 const OFFSET_TOLERANCE_M = 25;
 const POSITION_NOISE_M = 30;
@@ -217,10 +217,14 @@ export function advanceMatch(
     const sorted = sortByScore([...moveHypotheses(hypotheses, observation), ...unmoved]);
     const [best] = sorted;
     const isSettling = !isSettled && best.advancedM >= SETTLING_DISTANCE_M;
-    const maxScore = getScore(best) + (isSettling ? SETTLING_MARGIN : MAX_JUMP_COST);
+    const maxScore = getScore(best) + MAX_JUMP_COST;
+    const maxBacktrackM = isSettling ? best.backtrackM + SETTLING_BACKTRACK_M : Infinity;
     return {
         hypotheses: (isSettled ? keepShownFirst(sorted, hypotheses[0]) : sorted)
-            .filter((hypothesis) => getScore(hypothesis) <= maxScore)
+            .filter(
+                (hypothesis) =>
+                    getScore(hypothesis) <= maxScore && hypothesis.backtrackM <= maxBacktrackM,
+            )
             .slice(0, MAX_HYPOTHESIS_COUNT)
             .map((hypothesis) => ({ ...hypothesis, cost: hypothesis.cost - best.cost })),
         isSettled: isSettled || isSettling,
