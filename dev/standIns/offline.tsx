@@ -7,8 +7,8 @@ import { SelectControl } from '../panel/SelectControl';
 import type { DeviceStandIn } from './device';
 import { createPersistentObservable, type StandIn } from './standIn';
 
-const TICK_INTERVAL_MS = 200;
-const PERCENT_PER_TICK = 5;
+const TICK_INTERVAL_MS = 400;
+const PERCENT_PER_TICK = 20;
 
 export interface OfflineStandIn extends StandIn<OfflineAdapters> {
     /** Tile downloads go silent at this percentage. */

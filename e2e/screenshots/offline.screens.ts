@@ -23,6 +23,7 @@ test('offline-areas', async ({ phone, capture }) => {
     await phone.openTab('Offline');
     await capture('signed-out');
     const { token } = await signIn(phone);
+    await expect(phone.getButton('Add area')).toBeVisible();
     await capture('empty');
 
     await downloadArea(phone, 'Nuuksio', NUUKSIO, 8000);

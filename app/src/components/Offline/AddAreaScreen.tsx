@@ -40,6 +40,7 @@ const DEFAULT_RADIUS_M = 12_000;
 /** Below this zoom the Map tab shows most of Finland, and its centre says nothing. */
 const MIN_MEANINGFUL_ZOOM = 6;
 const CONTROL_MARGIN = 12;
+const ATTRIBUTION_HEIGHT = 32;
 const ROUTE_LAYERS = buildCasedLineLayers('selection-route');
 
 function getDefaultBounds({ store, lastFix }: Services): Bounds {
@@ -66,7 +67,10 @@ export function AddAreaScreen({
     const [initialBounds] = useState(() => params?.bounds ?? getDefaultBounds(services));
     // Read once: it is a native call, and this screen renders on every frame of a drag.
     const [freeDiskBytes] = useState(services.getFreeDiskBytes);
-    const { selection, setSize, setCamera, setCorners } = useSelection(initialBounds, insets);
+    const { selection, setSize, setCamera, setCorners } = useSelection(initialBounds, {
+        ...insets,
+        bottom: ATTRIBUTION_HEIGHT,
+    });
     const [isDrawing, setIsDrawing] = useState(false);
     const [restingViewport, setRestingViewport] = useState<Viewport | null>(null);
 
@@ -96,14 +100,18 @@ export function AddAreaScreen({
     return (
         <View style={styles.fill}>
             <View style={styles.fill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-                <MapCanvas
-                    initialView={{ bounds: initialBounds }}
-                    insets={insets}
-                    overlays={overlays}
-                    isRotationEnabled={false}
-                    onCameraChange={setCamera}
-                    onCameraIdle={handleCameraIdle}
-                />
+                {selection && (
+                    <MapCanvas
+                        // A new size comes with a new camera.
+                        key={`${selection.size.width}x${selection.size.height}`}
+                        initialView={{ camera: selection.camera }}
+                        insets={insets}
+                        overlays={overlays}
+                        isRotationEnabled={false}
+                        onCameraChange={setCamera}
+                        onCameraIdle={handleCameraIdle}
+                    />
+                )}
                 {selection && (
                     <SelectionFrame
                         frame={selection.frame}

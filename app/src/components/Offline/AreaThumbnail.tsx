@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline } from 'react-native-svg';
 
 import { type Thumbnail, THUMBNAIL_SIDE } from '../../domain/offline/thumbnail';
-import { CATEGORY_COLORS, MAP_COLORS } from '../../theme/colors';
-import { createStyles, useColors } from '../../theme/theme';
+import { CATEGORY_COLORS, LIGHT_COLORS, MAP_COLORS } from '../../theme/colors';
+import { createStyles } from '../../theme/theme';
 import { Icon } from '../ui/Icon';
 
 const SIZE_PT = 64;
@@ -19,7 +19,6 @@ export const AreaThumbnail = memo(function AreaThumbnail({
     thumbnail?: Thumbnail;
 }): ReactElement {
     const styles = useStyles();
-    const colors = useColors();
     if (!thumbnail) {
         return (
             <View style={[styles.tile, styles.placeholder]}>
@@ -34,7 +33,12 @@ export const AreaThumbnail = memo(function AreaThumbnail({
                 height={SIZE_PT}
                 viewBox={`0 0 ${THUMBNAIL_SIDE} ${THUMBNAIL_SIDE}`}
             >
-                <Path d={CONTOUR_PATH} fill="none" stroke={colors.positiveFill} opacity={0.25} />
+                <Path
+                    d={CONTOUR_PATH}
+                    fill="none"
+                    stroke={LIGHT_COLORS.positiveFill}
+                    opacity={0.25}
+                />
                 <G
                     fill="none"
                     stroke={MAP_COLORS.routeLine}
@@ -48,7 +52,13 @@ export const AreaThumbnail = memo(function AreaThumbnail({
                 </G>
                 <G stroke={MAP_COLORS.halo} strokeWidth={1.5}>
                     {thumbnail.points.map(({ x, y, category }, index) => (
-                        <Circle key={index} cx={x} cy={y} r={4} fill={CATEGORY_COLORS[category]} />
+                        <Circle
+                            key={index}
+                            cx={x}
+                            cy={y}
+                            r={4.5}
+                            fill={CATEGORY_COLORS[category]}
+                        />
                     ))}
                 </G>
             </Svg>
@@ -62,7 +72,8 @@ const useStyles = createStyles((colors) => ({
         height: SIZE_PT,
         borderRadius: 8,
         overflow: 'hidden',
-        backgroundColor: colors.positiveSurface,
+        // Light in both themes, like a map: the darker category colours need it.
+        backgroundColor: LIGHT_COLORS.positiveSurface,
     },
     placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
 }));

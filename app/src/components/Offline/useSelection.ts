@@ -20,6 +20,7 @@ export interface Selection {
 interface SelectionControls {
     /** Null until the map has a size. */
     selection: Selection | null;
+    /** Fits the camera to the selection again. */
     setSize: (size: Size) => void;
     setCamera: (camera: Camera) => void;
     setCorners: (fixed: Point, moved: Point) => void;
@@ -35,10 +36,13 @@ export function useSelection(initialBounds: Bounds, insets: MapInsets): Selectio
 
     function setSize(size: Size): void {
         // A covered screen can report a zero size.
-        if (size.height > 0) {
-            const camera = view?.camera ?? resolveCamera({ bounds: initialBounds }, size, insets);
-            const frame = getBoundsFrame(selection?.bounds ?? initialBounds, camera, size);
-            setView({ size, camera, frame });
+        if (
+            size.height > 0 &&
+            (size.height !== view?.size.height || size.width !== view.size.width)
+        ) {
+            const bounds = selection?.bounds ?? initialBounds;
+            const camera = resolveCamera({ bounds }, size, insets);
+            setView({ size, camera, frame: getBoundsFrame(bounds, camera, size) });
         }
     }
 
@@ -49,7 +53,7 @@ export function useSelection(initialBounds: Bounds, insets: MapInsets): Selectio
         setCorners: (fixed, moved) =>
             setView(
                 (current) =>
-                    current && { ...current, frame: spanFrame(fixed, moved, current.size) },
+                    current && { ...current, frame: spanFrame(fixed, moved, current.size, insets) },
             ),
     };
 }

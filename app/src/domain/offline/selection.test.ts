@@ -5,17 +5,18 @@ import { getUncoveredRectangles } from './coverage';
 import { getBoundsFrame, getFrameBounds, padBounds, spanFrame } from './selection';
 
 const SIZE = { width: 390, height: 600 };
+const INSETS = { top: 60, bottom: 30, left: 0 };
 const CAMERA = { center: { lat: 68.3, lon: 28 }, zoom: 8, heading: 0 };
 const SEEDED = { seed: 8 };
 
 const coordinate = fc.integer({ min: -200, max: 900 });
 const point = fc.record({ x: coordinate, y: coordinate });
 
-test('any drag leaves a frame inside the map whose handles do not overlap', () => {
+test('any drag leaves a frame clear of the insets, whose handles do not overlap', () => {
     fc.assert(
         fc.property(point, point, (fixed, moved) => {
-            const { left, top, right, bottom } = spanFrame(fixed, moved, SIZE);
-            expect(Math.min(left, top, 390 - right, 600 - bottom)).toBeGreaterThanOrEqual(24);
+            const { left, top, right, bottom } = spanFrame(fixed, moved, SIZE, INSETS);
+            expect(Math.min(left, top - 60, 390 - right, 570 - bottom)).toBeGreaterThanOrEqual(24);
             expect(Math.min(right - left, bottom - top)).toBeGreaterThanOrEqual(64);
         }),
         SEEDED,
@@ -23,7 +24,7 @@ test('any drag leaves a frame inside the map whose handles do not overlap', () =
 });
 
 test('dragging a corner past the opposite one flips the frame', () => {
-    expect(spanFrame({ x: 200, y: 200 }, { x: 50, y: 400 }, SIZE)).toEqual({
+    expect(spanFrame({ x: 200, y: 200 }, { x: 50, y: 400 }, SIZE, INSETS)).toEqual({
         left: 50,
         top: 200,
         right: 200,

@@ -1,6 +1,6 @@
 /** The rectangle that the user draws over the map, and the bounds under it. */
 
-import type { Camera, Size } from '../camera';
+import type { Camera, MapInsets, Size } from '../camera';
 import { type Bounds, FINLAND_BOUNDS, getBoundsAround } from '../geometry';
 import { getWorldSize, projectLat, projectLon, unprojectX, unprojectY } from '../mercator';
 
@@ -21,9 +21,9 @@ export interface Frame {
     bottom: number;
 }
 
-/** Returns the edges from `fixed` towards `moved`, at least the minimum apart, within `length`. */
-function spanAxis(fixed: number, moved: number, length: number): [number, number] {
-    const [min, max] = [EDGE_MARGIN_PT, length - EDGE_MARGIN_PT];
+/** Returns the edges from `fixed` towards `moved`, at least the minimum apart, within `range`. */
+function spanAxis(fixed: number, moved: number, range: [number, number]): [number, number] {
+    const [min, max] = [range[0] + EDGE_MARGIN_PT, range[1] - EDGE_MARGIN_PT];
     const clamp = (value: number): number => Math.min(max, Math.max(min, value));
     const side = Math.max(MIN_FRAME_SIDE_PT, Math.abs(clamp(moved) - clamp(fixed)));
     const start = moved < fixed ? clamp(fixed) - side : clamp(fixed);
@@ -31,10 +31,10 @@ function spanAxis(fixed: number, moved: number, length: number): [number, number
     return [clampedStart, clampedStart + side];
 }
 
-/** Returns the frame between two opposite corners, kept inside a map of `size`. */
-export function spanFrame(fixed: Point, moved: Point, size: Size): Frame {
-    const [left, right] = spanAxis(fixed.x, moved.x, size.width);
-    const [top, bottom] = spanAxis(fixed.y, moved.y, size.height);
+/** Returns the frame between two opposite corners, kept clear of the map's `insets`. */
+export function spanFrame(fixed: Point, moved: Point, size: Size, insets: MapInsets): Frame {
+    const [left, right] = spanAxis(fixed.x, moved.x, [insets.left, size.width]);
+    const [top, bottom] = spanAxis(fixed.y, moved.y, [insets.top, size.height - insets.bottom]);
     return { left, top, right, bottom };
 }
 
@@ -52,11 +52,11 @@ export function getFrameBounds(frame: Frame, { center, zoom }: Camera, size: Siz
 export function getBoundsFrame(bounds: Bounds, { center, zoom }: Camera, size: Size): Frame {
     const [west, south, east, north] = bounds;
     const worldSize = getWorldSize(zoom);
-    const toPoint = (lon: number, lat: number): Point => ({
-        x: size.width / 2 + (projectLon(lon) - projectLon(center.lon)) * worldSize,
-        y: size.height / 2 + (projectLat(lat) - projectLat(center.lat)) * worldSize,
-    });
-    return spanFrame(toPoint(west, north), toPoint(east, south), size);
+    const toX = (lon: number): number =>
+        size.width / 2 + (projectLon(lon) - projectLon(center.lon)) * worldSize;
+    const toY = (lat: number): number =>
+        size.height / 2 + (projectLat(lat) - projectLat(center.lat)) * worldSize;
+    return { left: toX(west), top: toY(north), right: toX(east), bottom: toY(south) };
 }
 
 /** Widens `bounds` by `marginM` on each side, as far as Finland's bounds allow. */

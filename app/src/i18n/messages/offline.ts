@@ -10,10 +10,10 @@ export const offline = defineMessages({
             message:
                 'Download an area at home. Its map, places and routes then work without a network.',
         },
-        placeCount_one: '{{count}} place',
-        placeCount_other: '{{count}} places',
-        routeCount_one: '{{count}} route',
-        routeCount_other: '{{count}} routes',
+        placeCount_one: '{{count}}\u00A0place',
+        placeCount_other: '{{count}}\u00A0places',
+        routeCount_one: '{{count}}\u00A0route',
+        routeCount_other: '{{count}}\u00A0routes',
         approximateSize: 'About {{size}}',
         partialSize: '{{done}} of about {{total}}',
         status: {
@@ -84,8 +84,8 @@ export const offline = defineMessages({
             },
         },
         selection: {
-            hint: 'Move the map and drag the corners',
-            drawHint: 'Drag across the map to draw the area',
+            hint: 'Drag the map or a corner',
+            drawHint: 'Drag to draw the area',
             draw: 'Draw a new area',
             stopDrawing: 'Stop drawing',
             corner: {
@@ -130,10 +130,10 @@ export const offline = defineMessages({
             message:
                 'Lataa alue kotona. Sen kartta, kohteet ja reitit toimivat sitten ilman verkkoa.',
         },
-        placeCount_one: '{{count}} kohde',
-        placeCount_other: '{{count}} kohdetta',
-        routeCount_one: '{{count}} reitti',
-        routeCount_other: '{{count}} reittiä',
+        placeCount_one: '{{count}}\u00A0kohde',
+        placeCount_other: '{{count}}\u00A0kohdetta',
+        routeCount_one: '{{count}}\u00A0reitti',
+        routeCount_other: '{{count}}\u00A0reittiä',
         approximateSize: 'Noin {{size}}',
         partialSize: '{{done}} / noin {{total}}',
         status: {
@@ -203,8 +203,8 @@ export const offline = defineMessages({
             },
         },
         selection: {
-            hint: 'Siirrä karttaa ja vedä kulmista',
-            drawHint: 'Piirrä alue vetämällä kartan yli',
+            hint: 'Vedä karttaa tai kulmaa',
+            drawHint: 'Piirrä alue vetämällä',
             draw: 'Piirrä uusi alue',
             stopDrawing: 'Lopeta piirtäminen',
             corner: {
@@ -249,10 +249,10 @@ export const offline = defineMessages({
             message:
                 'Ladda ner ett område hemma. Kartan, platserna och lederna fungerar sedan utan nät.',
         },
-        placeCount_one: '{{count}} plats',
-        placeCount_other: '{{count}} platser',
-        routeCount_one: '{{count}} led',
-        routeCount_other: '{{count}} leder',
+        placeCount_one: '{{count}}\u00A0plats',
+        placeCount_other: '{{count}}\u00A0platser',
+        routeCount_one: '{{count}}\u00A0led',
+        routeCount_other: '{{count}}\u00A0leder',
         approximateSize: 'Cirka {{size}}',
         partialSize: '{{done}} av cirka {{total}}',
         status: {
@@ -260,9 +260,9 @@ export const offline = defineMessages({
             waitingForNetwork: 'Väntar på anslutning',
             downloading: 'Laddar ner {{percent}} %',
             updating: 'Uppdaterar {{percent}} %',
-            ready: 'Klart · nedladdat {{date}}',
+            ready: 'Klart · {{date}}',
             stale: 'Fungerar · uppdatering finns',
-            not_on_phone: 'Inte i den här telefonen',
+            not_on_phone: 'Inte i denna telefon',
             stillUsable: 'Den tidigare nedladdningen fungerar',
         },
         failure: {
@@ -284,7 +284,7 @@ export const offline = defineMessages({
             menu: 'Alternativ för {{name}}',
         },
         deletion: {
-            title: 'Radera {{name}}?',
+            title: 'Ta bort {{name}}?',
             message:
                 'Området tas bort från ditt konto och alla dina telefoner. Dina andra områden påverkas inte.',
         },
@@ -297,7 +297,7 @@ export const offline = defineMessages({
             area_count: {
                 title: 'Du har {{maxCount}} områden',
                 message:
-                    'Fler går inte att ha. Radera ett du inte behöver och lägg sedan till det nya.',
+                    'Fler går inte att ha. Ta bort ett du inte behöver och lägg sedan till det nya.',
             },
             no_network: {
                 title: 'Ingen anslutning',
@@ -314,7 +314,7 @@ export const offline = defineMessages({
             pack_budget: {
                 title: 'För mycket karta för en telefon',
                 message:
-                    'En telefon rymmer sammanlagt cirka 150 × 150 km karta. Välj ett mindre område eller radera ett annat.',
+                    'En telefon rymmer sammanlagt cirka 150 × 150 km karta. Välj ett mindre område eller ta bort ett annat.',
             },
             disk_space: {
                 title: 'Lagringen räcker inte',
@@ -323,8 +323,8 @@ export const offline = defineMessages({
             },
         },
         selection: {
-            hint: 'Flytta kartan och dra i hörnen',
-            drawHint: 'Dra över kartan för att rita området',
+            hint: 'Dra kartan eller ett hörn',
+            drawHint: 'Dra för att rita området',
             draw: 'Rita ett nytt område',
             stopDrawing: 'Sluta rita',
             corner: {
@@ -355,7 +355,7 @@ export const offline = defineMessages({
         readyToast: '{{name}} fungerar nu utan nät',
         errors: {
             not_downloaded: 'Inte nedladdat. Utan nät fungerar bara dina offlineområden.',
-            area_limit_reached: 'Du har redan 10 områden. Radera ett och försök igen.',
+            area_limit_reached: 'Du har redan 10 områden. Ta bort ett och försök igen.',
             area_too_large: 'Området är för stort. Gör det mindre.',
             outside_finland: 'Området måste ligga i Finland.',
         },
