@@ -1,5 +1,6 @@
 import { getBoundsAround } from '../../app/src/domain/geometry';
 import { signIn } from '../support/account';
+import { showArea } from '../support/map';
 import {
     addArea,
     downloadArea,
@@ -8,7 +9,6 @@ import {
     getAreaCard,
     KUOPIO,
     postReadyArea,
-    showOnMap,
     stallTilesAt,
 } from '../support/offline';
 import { expect } from '../support/phone';
@@ -78,9 +78,9 @@ test('offline-map', async ({ phone, capture }) => {
     await downloadArea(phone, 'Kuopio', KUOPIO, 8000);
     await phone.setConnection('airplane');
     await phone.launch();
-    await showOnMap(phone, KUOPIO, 10_000);
+    await showArea(phone, KUOPIO, 10_000);
     await capture('inside');
-    await showOnMap(phone, { lat: KUOPIO.lat + 0.13, lon: KUOPIO.lon }, 14_000);
+    await showArea(phone, { lat: KUOPIO.lat + 0.18, lon: KUOPIO.lon }, 14_000);
     await capture('outside');
     await phone.navigate('PlaceDetail', { placeId: (await findLeanTo(NUUKSIO)).id });
     await capture('place-not-downloaded');

@@ -54,11 +54,6 @@ export async function stallTilesAt(phone: Phone, percent: number | null) {
     );
 }
 
-export async function showOnMap(phone: Phone, center: Position, radiusM: number) {
-    const bounds = getBoundsAround(center, radiusM);
-    await phone.navigate('Home', { screen: 'Map', params: { bounds } });
-}
-
 export async function dragPointer(phone: Phone, from: number[], to: number[]) {
     const { mouse } = phone.page;
     await mouse.move(from[0], from[1]);

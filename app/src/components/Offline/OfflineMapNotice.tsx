@@ -2,12 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Viewport } from '../../domain/camera';
-import { containsPosition, getBoundsCenter } from '../../domain/geometry';
+import { type Bounds, intersectsBounds } from '../../domain/geometry';
 import { useIsOnline } from '../../providers/services';
 import { useShowOnMap } from '../Shell/useShowOnMap';
 import { ActionMenu } from '../ui/ActionMenu';
 import { StatusPill } from '../ui/StatusPill';
 import { useUsableAreas } from './useAreas';
+
+function getMiddleThird([west, south, east, north]: Bounds): Bounds {
+    const [lonMargin, latMargin] = [(east - west) / 3, (north - south) / 3];
+    return [west + lonMargin, south + latMargin, east - lonMargin, north - latMargin];
+}
 
 /** Shown offline while the middle of the map is outside every area. It leads to an area. */
 export function OfflineMapNotice({ viewport }: { viewport: Viewport | null }): ReactElement | null {
@@ -17,8 +22,8 @@ export function OfflineMapNotice({ viewport }: { viewport: Viewport | null }): R
     const showOnMap = useShowOnMap();
     const [isChoosing, setIsChoosing] = useState(false);
 
-    const center = viewport && getBoundsCenter(viewport.bounds);
-    if (isOnline || !center || areas.some(({ bounds }) => containsPosition(bounds, center))) {
+    const middle = viewport && getMiddleThird(viewport.bounds);
+    if (isOnline || !middle || areas.some(({ bounds }) => intersectsBounds(bounds, middle))) {
         return null;
     }
     if (areas.length === 0) {

@@ -60,7 +60,7 @@ export async function downloadArea(
         await downloadContent(dependencies, registry, area, signal);
     }
     if (!packName) {
-        await registry.updateArea(id, { download: null });
+        await registry.commitArea(id, { download: null });
         return;
     }
 
@@ -81,7 +81,7 @@ export async function downloadArea(
         onProgress: reportProgress,
     });
     const tiles = { packName, downloadedAt: getTime() };
-    await registry.updateArea(id, { tiles, sizeBytes, download: null });
+    await registry.commitArea(id, { tiles, sizeBytes, download: null });
     if (previousTiles) {
         // A pack that stays behind is deleted at the next launch.
         await tilePacks.deletePack(previousTiles.packName).catch(console.warn);

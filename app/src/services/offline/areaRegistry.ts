@@ -14,6 +14,8 @@ export interface AreaRegistry {
     findArea(id: string): OfflineArea | undefined;
     addArea(area: OfflineArea): Promise<void>;
     updateArea(id: string, changes: Partial<OfflineArea>): Promise<void>;
+    /** Like `updateArea`, but SQLite comes first: an area must not read ready before it is stored. */
+    commitArea(id: string, changes: Partial<OfflineArea>): Promise<void>;
     updateDownload(id: string, changes: Partial<AreaDownload>): Promise<void>;
     removeArea(id: string): Promise<void>;
 }
@@ -44,6 +46,14 @@ export function createAreaRegistry(database: Database): AreaRegistry {
             const write = upsertArea(database, area);
             areas.setValue([...getOtherAreas(area.id), area]);
             await write;
+        },
+        commitArea: async (id, changes) => {
+            const area = findArea(id);
+            if (area) {
+                await upsertArea(database, { ...area, ...changes });
+                // Merges with what changed during the write, such as the name.
+                await updateArea(id, changes);
+            }
         },
         updateDownload: async (id, changes) => {
             const download = findArea(id)?.download;
