@@ -9,7 +9,7 @@ from scipy.sparse.csgraph import dijkstra
 from tuvalle.directions.adjacency import build_adjacency
 from tuvalle.directions.edges import build_edges
 from tuvalle.directions.roads import Road, RoadClass, RoadNetwork
-from tuvalle.directions.search import MAX_REFINED_S, PathFinder
+from tuvalle.directions.search import LOCAL_SEARCH_S, MAX_REFINED_S, PathFinder
 
 GRID_SIZE = 40
 SPACING_M = 4000
@@ -45,7 +45,7 @@ def test_path_is_drivable_and_costs_what_it_claims(origin, destination):
     arc_costs = [MATRIX[tail, head] for tail, head in pairwise(path.nodes)]
     assert (path.nodes[0], path.nodes[-1]) == (origin, destination)
     assert all(arc_costs)
-    assert path.cost_s == pytest.approx(12 + sum(arc_costs))
+    assert path.cost_s == pytest.approx(12 + sum(map(float, arc_costs)))
 
 
 @given(nodes, nodes)
@@ -55,6 +55,19 @@ def test_path_is_exact_on_a_short_trip_and_close_on_a_long_one(origin, destinati
     cost_s = FINDER.find_path({origin: 0}, {destination: 0}).cost_s
 
     assert cost_s == pytest.approx(exact_cost_s, rel=1e-9 if cost_s <= MAX_REFINED_S else 0.05)
+
+
+@given(nodes, nodes)
+def test_shortcuts_expand_to_a_drivable_path_of_the_same_cost(origin, destination):
+    path = FINDER.join_over_major_roads(
+        FINDER.forward.search({origin: 0}, 2 * LOCAL_SEARCH_S),
+        FINDER.backward.search({destination: 0}, 2 * LOCAL_SEARCH_S),
+    )
+
+    arc_costs = [MATRIX[tail, head] for tail, head in pairwise(path.nodes)]
+    assert (path.nodes[0], path.nodes[-1]) == (origin, destination)
+    assert all(arc_costs)
+    assert path.cost_s == pytest.approx(sum(map(float, arc_costs)))
 
 
 def test_long_trip_without_major_roads_is_found():

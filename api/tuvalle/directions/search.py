@@ -17,6 +17,8 @@ OVERLAP_S = 5 * 60
 # On a trip shorter than this a shortcut over minor roads matters, so the searches are widened
 # until they meet.
 MAX_REFINED_S = 120 * 60
+# Where roads are sparse, such shortcuts matter on longer trips too, and widening visits few nodes.
+MAX_CHEAP_NODE_COUNT = 200_000
 
 # The time that it takes to get to each node from the origin, or from it to the destination.
 NodeCosts = Mapping[int, float]
@@ -32,6 +34,9 @@ class Path:
 class SearchTree:
     costs_s: Points
     predecessors: Indices
+
+    def count_reached(self) -> int:
+        return int(np.count_nonzero(self.predecessors >= 0))
 
     def trace_path(self, node: int) -> list[int]:
         """Return the nodes from the source to `node`."""
@@ -90,7 +95,9 @@ class PathFinder:
         if path.cost_s == np.inf:
             return self.find_exact_path(origins, destinations)
         meeting_limit_s = (path.cost_s + OVERLAP_S) / 2
-        if meeting_limit_s <= LOCAL_SEARCH_S or path.cost_s > MAX_REFINED_S:
+        local_node_count = origin_tree.count_reached() + destination_tree.count_reached()
+        is_cheap = local_node_count * (meeting_limit_s / LOCAL_SEARCH_S) ** 2 < MAX_CHEAP_NODE_COUNT
+        if meeting_limit_s <= LOCAL_SEARCH_S or (path.cost_s > MAX_REFINED_S and not is_cheap):
             return path
         refined_path = join_directly(
             self.forward.search(origins, meeting_limit_s),
