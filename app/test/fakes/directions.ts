@@ -2,12 +2,18 @@ import type {
     Directions,
     DirectionsService,
     DirectionsStep,
+    OriginSuggestion,
 } from '../../src/services/directions/directionsService';
 
-const TOWNS = [
-    { name: 'Kuopio', municipalityName: null, region: 'Pohjois-Savo', lat: 62.8924, lon: 27.677 },
-    { name: 'Kuortane', municipalityName: null, region: null, lat: 62.8069, lon: 23.5069 },
-];
+const KUOPIO: OriginSuggestion = {
+    name: 'Kuopio',
+    kind: 'municipality',
+    municipalityName: null,
+    region: 'Pohjois-Savo',
+    lat: 62.8924,
+    lon: 27.677,
+    radiusKm: 25,
+};
 
 export function buildStep(overrides: Partial<DirectionsStep> = {}): DirectionsStep {
     return {
@@ -55,8 +61,6 @@ export function buildDirections(overrides: Partial<Directions> = {}): Directions
 export function createFakeDirectionsService(): jest.Mocked<DirectionsService> {
     return {
         getDirections: jest.fn().mockResolvedValue(buildDirections()),
-        suggestOrigins: jest.fn(async (text, _language) =>
-            TOWNS.filter(({ name }) => name.startsWith(text)),
-        ),
+        suggestOrigins: jest.fn().mockResolvedValue([KUOPIO]),
     };
 }

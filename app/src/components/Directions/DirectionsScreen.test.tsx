@@ -5,6 +5,7 @@ import { buildDirections, createFakeDirectionsService } from '../../../test/fake
 import { buildPlace } from '../../../test/records';
 import { renderScreen } from '../../../test/renderScreen';
 import { ApiError } from '../../api/errors';
+import type { Fix } from '../../services/location';
 
 const KUOPIO = { lat: 62.8924, lon: 27.677 };
 
@@ -56,6 +57,24 @@ test('starts from the location once the permission is granted in the settings', 
     await act(async () => locationPermission.setValue('granted'));
 
     expect(await screen.findByText('25 min')).toBeOnTheScreen();
+});
+
+test('a late fix does not replace a typed origin', async () => {
+    const { location, openScreen } = setUp();
+    let resolveFix: (fix: Fix) => void = () => undefined;
+    jest.spyOn(location, 'getCurrentFix').mockReturnValue(
+        new Promise((resolve) => (resolveFix = resolve)),
+    );
+    await openScreen();
+    fireEvent.press(await screen.findByRole('button', { name: /^Starting point/ }));
+    fireEvent.changeText(screen.getByLabelText('Starting point'), 'Kuo');
+    fireEvent.press(await screen.findByText('Kuopio'));
+
+    await act(async () => resolveFix(location.fix.getValue()!));
+
+    expect(
+        screen.getByRole('button', { name: 'Starting point: Kuopio. Change' }),
+    ).toBeOnTheScreen();
 });
 
 test('does not reroute as the user moves', async () => {

@@ -1,19 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { PlaceDetail } from '../../api/types';
-import { getDistanceM } from '../../domain/geometry';
-import { useFormatters } from '../../providers/formatters';
 import { getHandOffTarget } from '../../services/directions/handOff';
+import { getLocationKey, LocationRow } from '../Search/LocationRow';
+import { RowGroup } from '../Search/RowGroup';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
-import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { MIN_ORIGIN_TEXT_LENGTH, useOriginSuggestions } from './directionsQueries';
 import { HandOffButton } from './HandOffButton';
@@ -29,7 +25,6 @@ interface OriginPickerProps {
 
 export function OriginPicker({ place, originState }: OriginPickerProps): ReactElement {
     const { t } = useTranslation('directions');
-    const { formatDistance } = useFormatters();
     const { isLocating, locateFailure, chooseOrigin, locateOrigin } = originState;
     const [text, setText] = useState('');
     const { data: suggestions, error, refetch } = useOriginSuggestions(text.trim());
@@ -51,22 +46,15 @@ export function OriginPicker({ place, originState }: OriginPickerProps): ReactEl
             );
         }
         return (
-            <Card style={styles.list}>
-                {suggestions.map((suggestion) => (
-                    <ListRow
-                        key={`${suggestion.name},${suggestion.lat},${suggestion.lon}`}
-                        icon="map-marker-outline"
-                        title={suggestion.name}
-                        subtitle={suggestion.municipalityName ?? suggestion.region ?? undefined}
-                        trailing={
-                            <Text variant="caption" color="secondaryText">
-                                {formatDistance(getDistanceM(suggestion, place))}
-                            </Text>
-                        }
-                        onPress={() => chooseOrigin(suggestion)}
+            <RowGroup>
+                {suggestions.map((location) => (
+                    <LocationRow
+                        key={getLocationKey(location)}
+                        location={location}
+                        onPress={() => chooseOrigin(location)}
                     />
                 ))}
-            </Card>
+            </RowGroup>
         );
     }
 
@@ -107,5 +95,3 @@ export function OriginPicker({ place, originState }: OriginPickerProps): ReactEl
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({ list: { paddingVertical: 6, gap: 4 } });

@@ -5,10 +5,7 @@ import type { Language } from '../../domain/language';
 
 export type Directions = Schemas['Directions'];
 export type DirectionsStep = Schemas['DirectionsStep'];
-export type OriginSuggestion = Pick<
-    Schemas['NamedLocation'],
-    'name' | 'municipalityName' | 'region' | 'lat' | 'lon'
->;
+export type OriginSuggestion = Schemas['NamedLocation'];
 
 export interface DirectionsService {
     /** `destination` is the place itself; the result says where the drive to it ends. */
