@@ -1,5 +1,5 @@
 import { expect, type Phone, test } from './support/phone';
-import { findRoute, Hiker } from './support/routes';
+import { findRoute, Hiker, HOUR_S } from './support/routes';
 
 const LINE = "type = 'hiking' AND topology = 'line' AND length_m BETWEEN 3000 AND 9000";
 
@@ -60,6 +60,14 @@ test('following resumes after a restart with no network, and Stop returns to the
     await expect(phone.getButton('Start following')).toBeVisible();
     await expect(phone.page.getByRole('heading', { name: route.name })).toBeVisible();
     await expect.poll(() => readDevice(phone)).toMatchObject({ gpsIntervalMs: null });
+});
+
+test('a position that has stopped updating is shown as a lost signal', async ({ phone }) => {
+    const { hiker } = await startHike(phone);
+
+    await hiker.sendFix(hiker.getPosition(), -2 * HOUR_S);
+
+    await expect(phone.page.getByTestId('follow-status')).toContainText('GPS signal lost');
 });
 
 test('battery mode slows the GPS, and dims only Follow route', async ({ phone }) => {

@@ -1,5 +1,12 @@
 import type { Phone } from '../support/phone';
-import { findRoute, Hiker, NO_ELEVATION, openModifiedRoute, openRoute } from '../support/routes';
+import {
+    findRoute,
+    Hiker,
+    HOUR_S,
+    NO_ELEVATION,
+    openModifiedRoute,
+    openRoute,
+} from '../support/routes';
 import { test } from './capture';
 
 const LOOP = "type = 'hiking' AND topology = 'loop' AND ascent_m > 60 AND length_m > 5000";
@@ -64,8 +71,9 @@ test('follow-states', async ({ phone, capture }) => {
     const hiker = new Hiker(phone, await findRoute("topology = 'network'", 1));
     await hiker.startFollowing();
     await capture('locating');
-    await hiker.sendFix(hiker.getPosition(), -120);
+    await hiker.sendFix(hiker.getPosition(), -2 * HOUR_S);
     await capture('signal-lost');
+    await hiker.sendFix(hiker.getPosition(), 2 * HOUR_S);
     await hiker.walkTo(900);
     await phone.getButton('Turn on battery mode').last().click();
     await capture('network-battery-mode');

@@ -8,6 +8,7 @@ import { fetchJson, type Phone } from './phone';
 
 const WALKING_SPEED_MPS = 1.4;
 const STEP_M = 100;
+export const HOUR_S = 3600;
 
 /** Returns the first sample route that meets the SQL `condition` and has enough places. */
 export async function findRoute(condition: string, minPlaceCount = 0): Promise<RouteDetail> {
@@ -45,7 +46,8 @@ export const NO_ELEVATION = { ascentM: null, descentM: null, elevationProfile: n
 /** Walks a route faster than real time, by dating its fixes as a walker's would be. */
 export class Hiker {
     private readonly followed;
-    private timestamp = Date.now();
+    // Ahead of the clock, so that a slow machine does not make the signal seem lost.
+    private timestamp = Date.now() + HOUR_S * 1000;
     private alongM = 0;
 
     constructor(

@@ -6,11 +6,11 @@ import { Text } from '../ui/Text';
 interface MetricProps {
     value: string;
     label: string;
-    variant?: 'title' | 'display';
+    variant: 'heading' | 'title' | 'display';
 }
 
 /** A large figure over its label, for a wrapping row of them. */
-export function Metric({ value, label, variant = 'title' }: MetricProps): ReactElement {
+export function Metric({ value, label, variant }: MetricProps): ReactElement {
     return (
         <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.metric}>
             <Text variant={variant}>{value}</Text>

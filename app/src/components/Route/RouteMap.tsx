@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { RouteDetail } from '../../api/types';
 import type { MapInsets } from '../../domain/camera';
@@ -15,6 +16,7 @@ import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import { useRouteMarkersOverlay } from './useRouteMarkersOverlay';
 
+const ATTRIBUTION_HEIGHT = 20;
 const LINE_LAYERS = buildCasedLineLayers('route');
 const CURSOR_LAYERS: OverlayLayer[] = [
     {
@@ -40,6 +42,7 @@ export function RouteMap({ route, insets, cursorM }: RouteMapProps): ReactElemen
     const { geometry, lengthM } = route;
     const mapRef = useRef<MapController>(null);
     const hasUserMoved = useRef(false);
+    const [height, setHeight] = useState(0);
     const alongM = useObservable(cursorM);
     const line = useMemo(() => buildRouteLine(geometry.coordinates, lengthM), [geometry, lengthM]);
     const bounds = useMemo(() => getBounds(geometry.coordinates.flat()), [geometry]);
@@ -54,24 +57,30 @@ export function RouteMap({ route, insets, cursorM }: RouteMapProps): ReactElemen
     const markersOverlay = useRouteMarkersOverlay(route);
     const positionOverlay = usePositionOverlay(useUserLocation({ isWatching: true }).fix);
 
+    const { top, bottom, left } = insets;
     useEffect(() => {
         if (!hasUserMoved.current) {
-            mapRef.current?.moveTo({ bounds });
+            mapRef.current?.moveTo({ bounds }, { top, left, bottom: bottom + ATTRIBUTION_HEIGHT });
         }
-    }, [bounds, insets.bottom, insets.left]);
+    }, [bounds, height, top, bottom, left]);
 
     return (
-        <MapCanvas
-            ref={mapRef}
-            initialView={{ bounds }}
-            insets={insets}
-            onUserMove={() => (hasUserMoved.current = true)}
-            overlays={[
-                { id: 'route', data: lineData, layers: LINE_LAYERS },
-                markersOverlay,
-                positionOverlay,
-                { id: 'profile-cursor', data: cursorData, layers: CURSOR_LAYERS },
-            ]}
-        />
+        <View
+            style={StyleSheet.absoluteFill}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+            <MapCanvas
+                ref={mapRef}
+                initialView={{ bounds }}
+                insets={insets}
+                onUserMove={() => (hasUserMoved.current = true)}
+                overlays={[
+                    { id: 'route', data: lineData, layers: LINE_LAYERS },
+                    markersOverlay,
+                    positionOverlay,
+                    { id: 'profile-cursor', data: cursorData, layers: CURSOR_LAYERS },
+                ]}
+            />
+        </View>
     );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteDetail } from '../../api/types';
 import { useFormatters } from '../../providers/formatters';
@@ -12,6 +12,8 @@ import { ElevationChart } from './ElevationChart';
 import { Metric } from './Metric';
 import { useFormatElevation } from './useFormatElevation';
 
+const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
+
 interface RouteMetricsProps {
     route: RouteDetail;
     cursorM: MutableObservable<number | null>;
@@ -21,19 +23,29 @@ export function RouteMetrics({ route, cursorM }: RouteMetricsProps): ReactElemen
     const { t } = useTranslation('route');
     const { formatDistance } = useFormatters();
     const formatElevation = useFormatElevation();
+    const variant = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_FIGURES ? 'heading' : 'title';
     const { ascentM, descentM, elevationProfile } = route;
     return (
         <Card>
             <View style={styles.metrics}>
                 <Metric
+                    variant={variant}
                     value={formatDistance(route.lengthM)}
                     label={t(route.topology === 'network' ? 'totalLength' : 'length')}
                 />
                 {ascentM !== null && (
-                    <Metric value={formatElevation(ascentM)} label={t('ascent')} />
+                    <Metric
+                        variant={variant}
+                        value={formatElevation(ascentM)}
+                        label={t('ascent')}
+                    />
                 )}
                 {descentM !== null && (
-                    <Metric value={formatElevation(descentM)} label={t('descent')} />
+                    <Metric
+                        variant={variant}
+                        value={formatElevation(descentM)}
+                        label={t('descent')}
+                    />
                 )}
             </View>
             {elevationProfile && elevationProfile.length > 1 ? (
