@@ -11,7 +11,7 @@ test('search', async ({ phone, capture }) => {
     await phone.getButton('Clear search').click();
     await capture('start');
     await phone.page.getByRole('searchbox').fill('pyhä');
-    await phone.getText('Pyhäjoki').first().waitFor();
+    await phone.getButton(/^Pyhä.*, /).first().waitFor();
     await capture('suggestions');
 });
 

@@ -4,12 +4,12 @@ Names are compared in their folded form, the generated column `folded_name`. A t
 substrings. A typo is found by looking up every one-edit variant of the word in an index of words.
 """
 
+from collections.abc import Sequence
 from enum import Enum, auto
 from string import ascii_lowercase
 from typing import Any, NamedTuple
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Text,
     and_,
@@ -21,6 +21,7 @@ from sqlalchemy import (
     or_,
     select,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from tuvalle.places.models import MapRecord, Place
@@ -29,7 +30,9 @@ from tuvalle.routes.models import Route
 MAX_KEYWORDS = 10
 # Shorter words are one edit from too many others, and longer ones are not words.
 TYPO_WORD_LENGTHS = range(4, 31)
+NAME_TYPO_WORD_LENGTHS = range(8, 31)
 MAX_WORDS_WITH_TYPO = 4
+MAX_CORRECTION_ROWS = 1000
 
 
 class KeywordMatch(NamedTuple):
@@ -71,40 +74,50 @@ def build_text_literal(value: str) -> ColumnElement[str]:
     return literal(value, Text, literal_execute=True)
 
 
+def get_name_words(model: type[MapRecord]) -> ColumnElement[Any]:
+    return func.string_to_array(get_folded_name(model), literal_column("' '"))
+
+
 def build_word_condition(model: type[MapRecord], words: set[str]) -> ColumnElement[bool]:
     """Match the names that hold one of `words` as a whole word."""
-    name_words = func.string_to_array(get_folded_name(model), literal_column("' '"))
-    array = build_text_literal("{" + ",".join(f'"{word}"' for word in sorted(words)) + "}")
-    return name_words.bool_op("&&")(array.cast(ARRAY(Text)))
+    return get_name_words(model).bool_op("&&")(array(map(build_text_literal, sorted(words))))
+
+
+def build_variant_condition(model: type[MapRecord], variants: set[str]) -> ColumnElement[bool]:
+    # The subquery hides the hundreds of variants from the planner. It would estimate some rows for
+    # each, although hardly any is a word, and scan the table.
+    words = select(func.string_to_array(" ".join(variants), " ")).scalar_subquery()
+    return get_name_words(model).bool_op("&&")(words)
 
 
 def build_substring_condition(model: type[MapRecord], word: str) -> ColumnElement[bool]:
     return get_folded_name(model).like(build_text_literal(f"%{word}%"))
 
 
-def has_record(session: Session, model: type[MapRecord], condition: ColumnElement[bool]) -> bool:
+def find_names(
+    session: Session, model: type[MapRecord], condition: ColumnElement[bool], limit: int = 1
+) -> Sequence[str]:
+    """Return the folded names of up to `limit` visible records that meet `condition`."""
     # Under a plain LIMIT the planner expects an early hit and scans the table, which is slow when
-    # there is none. It plans a materialized CTE for all rows, and still stops at the first.
-    matches = select(model.id).where(model.is_visible, condition).cte().prefix_with("MATERIALIZED")
-    return session.scalar(select(matches).limit(1)) is not None
+    # there is none. It plans a materialized CTE for all rows, and still stops at the limit.
+    names = select(get_folded_name(model).label("name")).where(model.is_visible, condition)
+    return session.scalars(select(names.cte().prefix_with("MATERIALIZED")).limit(limit)).all()
 
 
 def build_tolerant_condition(
     session: Session, model: type[MapRecord], words: list[str]
 ) -> ColumnElement[bool]:
-    """Allow a typo in each word that no name holds, or in any word when all of them occur."""
+    """Allow a typo in one word after another, longest first, until a name matches."""
     conditions = {word: build_substring_condition(model, word) for word in words}
     correctable = [word for word in conditions if len(word) in TYPO_WORD_LENGTHS]
-    correctable = sorted(correctable, key=len, reverse=True)[:MAX_WORDS_WITH_TYPO]
-    for word in correctable:
-        variant_condition = build_word_condition(model, generate_typo_variants(word))
-        if not has_record(session, model, conditions[word]):
-            conditions[word] = variant_condition
-            if has_record(session, model, and_(*conditions.values())):
-                return and_(*conditions.values())
-    for word in correctable:
-        variant_condition = build_word_condition(model, generate_typo_variants(word))
-        conditions[word] = or_(conditions[word], variant_condition)
+    for word in sorted(correctable, key=len, reverse=True)[:MAX_WORDS_WITH_TYPO]:
+        variants = generate_typo_variants(word) - {word}
+        condition = build_variant_condition(model, variants)
+        names = find_names(session, model, condition, MAX_CORRECTION_ROWS)
+        if corrections := variants.intersection(" ".join(names).split()):
+            conditions[word] = or_(conditions[word], build_word_condition(model, corrections))
+            if find_names(session, model, and_(*conditions.values())):
+                break
     return and_(*conditions.values())
 
 
@@ -117,7 +130,7 @@ def build_keyword_match(session: Session, model: type[MapRecord], keywords: str)
     if not words:
         return KeywordMatch(false(), rank)
     condition = and_(*(build_substring_condition(model, word) for word in words))
-    if not has_record(session, model, condition):
+    if not find_names(session, model, condition):
         condition = build_tolerant_condition(session, model, words)
     return KeywordMatch(condition, rank)
 
@@ -128,9 +141,9 @@ def build_name_condition(
     conditions = [build_word_condition(model, {word}) for word in words]
     if matching is NameMatching.WHOLE_NAME:
         conditions.append(get_folded_name(model) == " ".join(words))
-    # The first word of a name is long and rare enough to survive a typo.
-    if matching is NameMatching.WORDS_WITH_TYPO and len(words[0]) in TYPO_WORD_LENGTHS[4:]:
-        conditions[0] = build_word_condition(model, generate_typo_variants(words[0]))
+    # A short first word with a typo could be an adjective of the category word after it.
+    if matching is NameMatching.WORDS_WITH_TYPO and len(words[0]) in NAME_TYPO_WORD_LENGTHS:
+        conditions[0] = build_variant_condition(model, generate_typo_variants(words[0]))
     return and_(*conditions)
 
 
@@ -138,6 +151,6 @@ def has_named_record(session: Session, name: str, matching: NameMatching) -> boo
     """Tell whether `name` names a place or a route. Parts of words do not count."""
     words = split_keywords(session, name)
     return bool(words) and any(
-        has_record(session, model, build_name_condition(model, words, matching))
+        find_names(session, model, build_name_condition(model, words, matching))
         for model in (Place, Route)
     )

@@ -49,7 +49,8 @@ def upgrade() -> None:
                 ADD folded_name text NOT NULL GENERATED ALWAYS AS (fold_name(name)) STORED;
             CREATE INDEX {table}_name_trigram_index ON {table}
                 USING gin (folded_name gin_trgm_ops) WHERE is_visible;
-            -- Not partial: the planner ignores the statistics of a partial expression index.
+            -- Not partial: the planner ignores the statistics of a partial expression index. No
+            -- pending list: a lookup of hundreds of words would compare each with all of it.
             CREATE INDEX {table}_name_words_index ON {table}
-                USING gin (string_to_array(folded_name, ' '));
+                USING gin (string_to_array(folded_name, ' ')) WITH (fastupdate = off);
         """)

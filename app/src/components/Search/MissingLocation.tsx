@@ -7,8 +7,7 @@ import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChips } from './FilterChips';
-import { getLocationKey, LocationRow } from './LocationRow';
-import { RowGroup } from './RowGroup';
+import { getLocationKey } from './LocationRow';
 import { SearchScrollView } from './SearchScrollView';
 import type { Search } from './useSearch';
 
@@ -35,17 +34,6 @@ export function MissingLocation({ search, onUpdate, onRetry }: SearchViewProps):
     return (
         <SearchScrollView>
             <FilterChips />
-            {locationCandidates.length > 0 && (
-                <RowGroup title={t('missing.didYouMean')}>
-                    {locationCandidates.map((location) => (
-                        <LocationRow
-                            key={getLocationKey(location)}
-                            location={location}
-                            onPress={() => searchAround(location)}
-                        />
-                    ))}
-                </RowGroup>
-            )}
             <EmptyState
                 icon={locateFailure ? 'crosshairs-off' : 'map-marker-question-outline'}
                 title={
@@ -55,6 +43,14 @@ export function MissingLocation({ search, onUpdate, onRetry }: SearchViewProps):
                 }
                 message={t(locateFailure ? 'missing.nameInstead' : 'missing.message')}
             >
+                {locationCandidates.map((location) => (
+                    <Button
+                        key={getLocationKey(location)}
+                        icon="map-marker"
+                        label={t('missing.didYouMean', { name: location.name })}
+                        onPress={() => searchAround(location)}
+                    />
+                ))}
                 {locateFailure && isBlocked && openSettings && (
                     <Button label={t('common:openSettings')} onPress={() => void openSettings()} />
                 )}

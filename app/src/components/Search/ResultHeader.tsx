@@ -47,7 +47,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
 
     return (
         <View style={styles.header}>
-            {!isOnline && (
+            {!isOnline && results && (
                 <Notice tone="warning" icon="cloud-off-outline" message={t('fallback.offline')} />
             )}
             <FilterChips>

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         justifyContent: 'space-between',
     },
     card: { paddingVertical: 6, paddingHorizontal: 12, gap: 4 },

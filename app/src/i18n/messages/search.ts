@@ -45,7 +45,7 @@ export const search = defineMessages({
         missing: {
             title: 'Could not find “{{name}}”',
             message: 'Check the spelling, or name a town or national park close to it.',
-            didYouMean: 'Did you mean',
+            didYouMean: 'Did you mean {{name}}?',
             denied: 'Location is off for Tuvalle',
             unavailable: 'Could not find your location',
             nameInstead: 'You can name a place instead, such as “near Kuopio”.',
@@ -118,7 +118,7 @@ export const search = defineMessages({
         missing: {
             title: 'Paikkaa ”{{name}}” ei löytynyt',
             message: 'Tarkista kirjoitusasu tai kokeile läheistä kuntaa tai kansallispuistoa.',
-            didYouMean: 'Tarkoititko',
+            didYouMean: 'Tarkoititko: {{name}}?',
             denied: 'Sijainti ei ole Tuvallen käytössä',
             unavailable: 'Sijaintiasi ei löytynyt',
             nameInstead: 'Voit myös nimetä paikan, esimerkiksi ”Kuopion lähellä”.',
@@ -191,7 +191,7 @@ export const search = defineMessages({
         missing: {
             title: 'Hittade inte ”{{name}}”',
             message: 'Kontrollera stavningen eller ange en kommun eller nationalpark i närheten.',
-            didYouMean: 'Menade du',
+            didYouMean: 'Menade du {{name}}?',
             denied: 'Tuvalle får inte använda din plats',
             unavailable: 'Din plats kunde inte hittas',
             nameInstead: 'Du kan ange en ort i stället, till exempel ”nära Åbo”.',
