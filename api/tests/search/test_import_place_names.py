@@ -1,6 +1,7 @@
 import pytest
 from typer.testing import CliRunner
 
+from tests.support.records import insert_place
 from tuvalle.cli import cli
 from tuvalle.search.storage import replace_locations
 
@@ -37,6 +38,14 @@ def test_an_imported_name_resolves_in_its_inflected_form(run_import, client):
     run_import(build_gazetteer_line("Vehmersalmi"))
 
     assert parse_location(client, "laavu vehmersalmella") == "Vehmersalmi"
+    assert parse_location(client, "Vehmersalmen laavut") == "Vehmersalmi"
+
+
+def test_the_name_of_a_place_takes_precedence_over_an_imported_name(run_import, client, session):
+    run_import(build_gazetteer_line("Niittylahti"))
+    insert_place(session, name="Niittylahden laavu")
+
+    assert parse_location(client, "Niittylahden laavu") is None
 
 
 def test_an_ordinary_word_is_a_location_only_with_a_cue(run_import, client):

@@ -34,7 +34,7 @@ class LocationChoice:
     segments: list[Segment] = field(default_factory=list)
 
 
-def discard_unlikely_names(segments: Sequence[Segment]) -> None:
+def discard_unlikely_names(segments: Sequence[Segment], accepted_cases: set[Case]) -> None:
     """Almost any word is a name in a full gazetteer, so an imported name needs more evidence."""
     for index, segment in enumerate(segments):
         name = segment.name
@@ -42,7 +42,7 @@ def discard_unlikely_names(segments: Sequence[Segment]) -> None:
             continue
         is_distinctive = len(name.spelling) >= MIN_DISTINCTIVE_NAME_LENGTH
         is_proper_noun = index > 0 and segment.tokens[0].is_capitalized
-        if name.case is Case.GENITIVE or not (is_distinctive or is_proper_noun):
+        if name.case not in accepted_cases or not (is_distinctive or is_proper_noun):
             segment.term, segment.name = UNKNOWN, None
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from tuvalle.search import locations
 from tuvalle.search.gazetteer import match_names, serialize_locations
+from tuvalle.search.inflection import Case
 from tuvalle.search.negation import apply_negations
 from tuvalle.search.record_names import find_record_name
 from tuvalle.search.schemas import DEFAULT_RADIUS_KM, ParsedFilters, ParseRequest, ParseResult
@@ -25,6 +26,8 @@ from tuvalle.search.vocabulary import Role, Term
 
 MIN_RADIUS_KM = 0.1
 MAX_RADIUS_KM = 500
+FROM_WORDS = ("from", "fran", "ifran")
+RADIUS_CUES = (Role.RADIUS, Role.LOCATION, Role.USER_LOCATION)
 REPORTED_ROLES = (Role.UNKNOWN, Role.UNSUPPORTED, Role.LOCATION, Role.DISTANCE)
 
 
@@ -33,7 +36,10 @@ def reinterpret_unknown_words(segments: Sequence[Segment], indexes: range) -> li
     tokens: list[Token] = []
     for index in indexes:
         segment = segments[index]
-        if segment.role is Role.UNKNOWN and not locations.is_unresolved_location(segments, index):
+        is_proper_noun = index > 0 and segment.tokens[0].text.istitle()
+        if segment.role is Role.UNKNOWN and not (
+            is_proper_noun or locations.is_unresolved_location(segments, index)
+        ):
             tokens += reinterpret_token(segment.tokens[0])
         else:
             tokens += segment.tokens
@@ -41,11 +47,11 @@ def reinterpret_unknown_words(segments: Sequence[Segment], indexes: range) -> li
 
 
 def split_sentence(session: Session, text: str) -> list[Segment]:
-    """Segment `text`. A record's name comes before guesses: Karhunpolku is not just any polku."""
+    """Segment `text`. A record's name takes precedence over guesses and over imported locations."""
     tokens = tokenize_text(text)
     names = match_names(session, collect_phrases(tokens))
     first_pass = split_segments(tokens, names)
-    locations.discard_unlikely_names(first_pass)
+    locations.discard_unlikely_names(first_pass, accepted_cases={Case.LOCATIVE})
     name_indexes = find_record_name(session, text, first_pass)
 
     before = reinterpret_unknown_words(first_pass, range(name_indexes.start))
@@ -53,7 +59,7 @@ def split_sentence(session: Session, text: str) -> list[Segment]:
     name_tokens = [token for index in name_indexes for token in first_pass[index].tokens]
     name_segments = [Segment(name_tokens, Term(Role.KEYWORDS))] if name_tokens else []
     segments = [*split_segments(before, names), *name_segments, *split_segments(after, names)]
-    locations.discard_unlikely_names(segments)
+    locations.discard_unlikely_names(segments, accepted_cases=set(Case))
     return segments
 
 
@@ -74,6 +80,9 @@ def resolve_contextual_terms(segments: Sequence[Segment]) -> None:
         following = find_neighbor(segments, index, 1)
         if segment.role is Role.WATER_IF_NEAR:
             segment.term = resolve_water_term(segments, index)
+        elif previous.role is Role.DISTANCE and segment.tokens[-1].folded in FROM_WORDS:
+            # After a distance, "away from" is no negation.
+            segment.term = Term(Role.RADIUS)
         elif segment.role is Role.GENERIC_ROUTE and any(
             neighbor.role is Role.FILTER and neighbor.term.route_types
             for neighbor in (previous, following)
@@ -88,12 +97,7 @@ def find_radius(segments: Sequence[Segment]) -> Segment | None:
         if segment.role is Role.DISTANCE and MIN_RADIUS_KM <= segment.distance_km <= MAX_RADIUS_KM:
             previous = find_neighbor(segments, index, -1)
             following = find_neighbor(segments, index, 1)
-            is_from = following.role in (Role.LOCATION, Role.USER_LOCATION) or (
-                following.role in (Role.PREPOSITION, Role.WITHOUT)
-                and following.tokens[-1].folded in ("from", "fran")
-            )
-            is_marked = Role.RADIUS in (previous.role, following.role)
-            if is_marked or is_from or previous.role is Role.LOCATION or not has_route:
+            if not has_route or previous.role in RADIUS_CUES or following.role in RADIUS_CUES:
                 return segment
     return None
 

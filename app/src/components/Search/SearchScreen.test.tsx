@@ -69,7 +69,8 @@ test('lists the words that were not understood', async () => {
 
     submitText();
 
-    expect(await screen.findByText('Not understood: “cosy”, “no dogs”')).toBeOnTheScreen();
+    await screen.findByText('1 place');
+    expect(screen.getByText('Not understood: “cosy”, “no dogs”')).toBeOnTheScreen();
 });
 
 test('removing a chip changes the shared filters', async () => {
@@ -78,6 +79,7 @@ test('removing a chip changes the shared filters', async () => {
 
     await pressButton('Remove Firewood');
 
+    await screen.findByText('1 place');
     expect(getFilters().attributes).toEqual(['free']);
 });
 
@@ -88,6 +90,7 @@ test('offers a wider radius when nothing is found', async () => {
 
     await pressButton('Widen to 50 km');
 
+    await screen.findByText('Widen to 100 km');
     expect(getFilters().near).toEqual({ name: 'Kuopio', lat: 62.9, lon: 27.7, radiusKm: 50 });
 });
 
@@ -102,6 +105,7 @@ test('switches to a namesake', async () => {
     await pressButton('1 other');
     await pressButton(/Lake · Satakunta/);
 
+    await screen.findByText('1 place');
     expect(getFilters().near?.lat).toBe(61);
 });
 
@@ -155,8 +159,8 @@ test('repeats a recent query offline from its stored filters', async () => {
 
     await pressButton('laavu Kuopiossa');
 
-    await screen.findByRole('button', { name: 'Remove Kuopio · 25 km' });
-    expect(getFilters().categories).toEqual(['lean_to']);
+    await screen.findByText('You are offline');
+    expect(getFilters()).toMatchObject({ categories: ['lean_to'], near: { name: 'Kuopio' } });
 });
 
 test('clears the recent queries from the device', async () => {

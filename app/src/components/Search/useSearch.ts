@@ -42,6 +42,15 @@ export interface SearchControls {
     getSortOrigin: () => SortOrigin;
 }
 
+/** The parser may have taken a suggested name for keywords or for an unknown word. */
+function omitLocationName(search: Search, { name }: NamedLocation): Partial<Search> {
+    return {
+        keywords: search.keywords?.includes(name) ? null : search.keywords,
+        unknownWords: search.unknownWords.filter((word) => !name.includes(word)),
+        unresolvedLocation: null,
+    };
+}
+
 export function useSearch(): SearchControls {
     const services = useGuestServices();
     const { store, getTime } = services;
@@ -96,7 +105,7 @@ export function useSearch(): SearchControls {
                     const near = buildNearFilter({ ...location, radiusKm });
                     store.dispatch(updateFilters({ near }));
                 }
-                setSearch(location ? { ...result, unresolvedLocation: null } : result);
+                setSearch(location ? { ...result, ...omitLocationName(result, location) } : result);
             },
         });
     }
