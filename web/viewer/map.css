@@ -25,7 +25,7 @@
 }
 
 .position-marker {
-    --markerColor: var(--doneCasing);
+    --markerColor: var(--label);
     pointer-events: none;
 }
 

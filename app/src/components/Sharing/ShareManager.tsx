@@ -27,7 +27,8 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
     const { t } = useTranslation(['sharing', 'common', 'account']);
     const { formatError } = useFormatters();
     const navigation = useNavigation();
-    const { sharing, session, playHaptic } = useServices();
+    const { sharing, session, tracker, playHaptic } = useServices();
+    const hasTaskFailed = useObservable(tracker.hasFailed);
     const isSessionExpired = useObservable(session.isExpired);
     const { shares, now } = useShares();
     const { permission, requestPermission } = useSharingPermission();
@@ -70,7 +71,7 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
             <Screen key="links" title={t('title')} footer={footer}>
                 <SharingProblem
                     isPermissionMissing={isSending && (isRefused || permission === 'undetermined')}
-                    isSending={isSending}
+                    hasTaskFailed={isSending && hasTaskFailed}
                 />
                 {isSessionExpired && (
                     <>
@@ -89,7 +90,7 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
                 {shares.map((share) => (
                     <ShareCard key={share.token} share={share} now={now} />
                 ))}
-                {isSending && (
+                {isSending && permission === 'granted' && !hasTaskFailed && !isSessionExpired && (
                     <IllustratedCard
                         title={t('pocketTitle')}
                         message={t(isBatteryMode ? 'uploadIntervalBatteryMode' : 'uploadInterval')}
@@ -125,7 +126,10 @@ export function ShareManager({ uid }: { uid: string }): ReactElement {
     // A new key scrolls back to the top, where a refusal is explained.
     return (
         <Screen key={isRefused ? 'refused' : 'form'} title={t('title')} footer={footer}>
-            <SharingProblem isPermissionMissing={isRefused} isSending={isSending} />
+            <SharingProblem
+                isPermissionMissing={isRefused}
+                hasTaskFailed={isSending && hasTaskFailed}
+            />
             <ShareForm draft={draft ?? DEFAULT_DRAFT} onChange={setDraft} />
             {permission === 'undetermined' && (
                 <Text variant="caption" color="secondaryText">

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useObservable, useServices } from '../../providers/services';
+import { useServices } from '../../providers/services';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 interface SharingProblemProps {
     isPermissionMissing: boolean;
-    isSending: boolean;
+    hasTaskFailed: boolean;
 }
 
 /** What keeps the phone from sharing, with the way to Settings. */
 export function SharingProblem({
     isPermissionMissing,
-    isSending,
+    hasTaskFailed,
 }: SharingProblemProps): ReactElement | null {
     const { t } = useTranslation(['sharing', 'common']);
-    const { tracker, openSettings } = useServices();
-    const hasTaskFailed = useObservable(tracker.hasFailed) && isSending;
+    const { openSettings } = useServices();
     if (!isPermissionMissing && !hasTaskFailed) {
         return null;
     }
