@@ -67,6 +67,8 @@ def run_serve(
         # At the info level uvicorn logs request and WebSocket paths, which hold share tokens.
         log_level="warning",
         access_log=False,
+        # A busy worker is slow to answer the supervisor, and the default of 5 s would kill it.
+        timeout_worker_healthcheck=30,
         ws_max_size=1024,
         # Messages are 150 bytes, so a compression context per viewer would only cost memory.
         ws_per_message_deflate=False,

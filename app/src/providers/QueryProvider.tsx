@@ -52,7 +52,8 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
         let wasOnline = network.getValue().isOnline;
         return network.subscribe(({ isOnline }) => {
             if (isOnline && !wasOnline) {
-                void client.invalidateQueries();
+                // Invalidating alone would not restart a first fetch that began offline.
+                void client.cancelQueries().then(() => client.invalidateQueries());
             }
             wasOnline = isOnline;
         });

@@ -1,6 +1,6 @@
 import { MIGRATIONS } from './migrations';
 
-export type SqlValue = string | number | null | Uint8Array;
+export type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite that the app uses. */
 export interface SqlConnection {

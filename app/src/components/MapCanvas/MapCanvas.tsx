@@ -20,6 +20,8 @@ const MOVE_DURATION_MS = 500;
 export interface MapController {
     /** Centres `target` in the part of the map that `insets`, or else the map's own, leave. */
     moveTo(target: CameraTarget, insets?: MapInsets): void;
+    /** `moveTo` without animation, which iOS drops while another screen covers the map. */
+    jumpTo(target: CameraTarget, insets?: MapInsets): void;
 }
 
 type ForwardedProps =
@@ -50,17 +52,18 @@ export function MapCanvas({
     const [size, setSize] = useState<Size | null>(null);
     const [earlyTarget, setEarlyTarget] = useState<CameraTarget | null>(null);
 
+    function setCamera(target: CameraTarget, targetInsets: MapInsets, durationMs: number): void {
+        if (size) {
+            viewRef.current?.setCamera(resolveCamera(target, size, targetInsets), durationMs);
+        } else {
+            setEarlyTarget(target);
+        }
+    }
+
     useImperativeHandle(ref, () => ({
-        moveTo: (target, targetInsets = insets) => {
-            if (size) {
-                viewRef.current?.setCamera(
-                    resolveCamera(target, size, targetInsets),
-                    hasEffects ? MOVE_DURATION_MS : 0,
-                );
-            } else {
-                setEarlyTarget(target);
-            }
-        },
+        moveTo: (target, targetInsets = insets) =>
+            setCamera(target, targetInsets, hasEffects ? MOVE_DURATION_MS : 0),
+        jumpTo: (target, targetInsets = insets) => setCamera(target, targetInsets, 0),
     }));
 
     const view = earlyTarget ?? initialView;
