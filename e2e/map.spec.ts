@@ -83,6 +83,7 @@ test('a marker opens its place sheet, also without a network', async ({ phone })
 
     await tapMap(phone, place);
     await expect(phone.getButton('Directions')).toBeVisible();
+    await expect(phone.getText('You are offline')).toBeVisible();
 
     await phone.setConnection('wifi');
     await expect(phone.page.getByRole('heading', { name: place.name })).toBeVisible();

@@ -35,6 +35,7 @@ function setUpMarkers(initialMarkers: TestMarker[]) {
         server,
         tiles: publishMarkers(initialMarkers),
         markers: services.markers,
+        database: services.database,
         publishMarkers,
         goOffline: () => fakes.network.setValue({ isOnline: false, isMetered: false }),
         restartApp: () => createServices(adapters).markers,
@@ -148,6 +149,20 @@ test('one failed tile does not discard the others', async () => {
     await expect(markers.loadTiles(FINLAND_BOUNDS)).rejects.toMatchObject({ status: 503 });
 
     expect(await findIds(markers)).toEqual(['2']);
+});
+
+test('a tile that could not be stored is stored by the next load', async () => {
+    const { markers, database, restartApp } = setUpMarkers([KUOPIO]);
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    await markers.refreshDataset();
+    await database.run('PRAGMA query_only = ON');
+    await markers.loadTiles(FINLAND_BOUNDS);
+    await database.run('PRAGMA query_only = OFF');
+    warn.mockRestore();
+
+    await markers.loadTiles(FINLAND_BOUNDS);
+
+    expect(await findIds(restartApp())).toEqual(['1']);
 });
 
 test('counts places and routes separately', async () => {

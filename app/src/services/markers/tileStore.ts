@@ -31,6 +31,7 @@ function hasHash(tiles: readonly TileReference[], { hash }: TileReference): bool
 /** The decoded tiles in memory, backed by `cache`. */
 export function createTileStore(api: ApiClient, cache: MarkerTileCache | null): TileStore {
     const tiles = createObservable<readonly MarkerTile[]>([]);
+    const unwrittenTiles: StoredTile[] = [];
     let currentReferences: TileReference[] | null = null;
 
     function addTiles(newTiles: MarkerTile[]): void {
@@ -56,8 +57,19 @@ export function createTileStore(api: ApiClient, cache: MarkerTileCache | null): 
         );
         if (accepted.length > 0) {
             addTiles(accepted.map(({ decoded }) => decoded));
-            // A full disk must not keep the markers off the map.
-            await cache?.writeTiles(accepted.map(({ stored }) => stored)).catch(console.warn);
+            unwrittenTiles.push(...accepted.map(({ stored }) => stored));
+        }
+        await writeTiles();
+    }
+
+    // A full disk must not keep the markers off the map, so a failed write waits for the next load.
+    async function writeTiles(): Promise<void> {
+        const batch = unwrittenTiles.splice(0).filter((tile) => hasHash(tiles.getValue(), tile));
+        if (cache && batch.length > 0) {
+            await cache.writeTiles(batch).catch((error: unknown) => {
+                console.warn(error);
+                unwrittenTiles.push(...batch);
+            });
         }
     }
 
