@@ -55,9 +55,7 @@ test('filters count like the API, can include not known and survive a restart', 
     await phone.getButton(`Show ${formatCount(knownCount)} places`).click();
     await expectCountInView(phone, knownCount);
 
-    await phone
-        .getButton(`Show ${formatCount(totalCount - knownCount)} hidden as not known`)
-        .click();
+    await phone.getButton(`Include ${formatCount(totalCount - knownCount)} not known`).click();
     await expectCountInView(phone, totalCount);
 
     await waitForStorage(phone);

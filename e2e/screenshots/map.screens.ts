@@ -105,6 +105,8 @@ test('map-window-sizes', async ({ phone }) => {
         { width: 1280, height: 800 },
     ]) {
         await phone.page.setViewportSize(size);
+        await waitForStorage(phone);
+        await phone.launch();
         await showArea(phone, KUOPIO, 15_000);
         await waitForMarkers(phone);
         await phone.page.screenshot({ path: `build/screenshots/map-${size.width}.png` });

@@ -3,7 +3,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { Position } from '../../domain/geometry';
 import { sumCounts } from '../../domain/markers/clustering';
 import type { Marker } from '../../domain/markers/tile';
 import { useIsOnline } from '../../providers/services';
@@ -26,7 +25,6 @@ export const COLLAPSED_LIST_HEIGHT = SHEET_HANDLE_HEIGHT + HEADER_HEIGHT;
 
 interface ListSheetProps {
     markers: VisibleMarkers;
-    center: Position | undefined;
     expandedHeight: number;
     isExpanded: boolean;
     onExpandedChange: (isExpanded: boolean) => void;
@@ -38,7 +36,6 @@ interface ListSheetProps {
 /** The places in view: a count that pulls up into a list. */
 export function ListSheet({
     markers,
-    center,
     expandedHeight,
     isExpanded,
     onExpandedChange,
@@ -56,7 +53,7 @@ export function ListSheet({
     const collapse = (): void => sheetRef.current?.collapse();
     useAndroidBack(collapse, isExpanded && !isPanel);
 
-    const { tiles, groupsInView, status, retry } = markers;
+    const { tiles, groupsInView, center, status, retry } = markers;
     const count = sumCounts(groupsInView);
     const titles = {
         complete: count > 0 ? t('inView', { count }) : t('noneInView'),

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Filters } from '../../domain/filters';
 import { type Bounds, FINLAND_BOUNDS, type Position } from '../../domain/geometry';
 import type { MarkerGroup } from '../../domain/markers/clustering';
 import { findOverlappingGroups, findSplitView } from '../../domain/markers/members';
@@ -11,6 +12,7 @@ import { toPosition } from '../../domain/markers/worldUnits';
 import { useFeatureSlots } from '../../providers/featureSlots';
 import { useGuestServices } from '../../providers/services';
 import { useUserLocation } from '../../providers/useUserLocation';
+import { useAppSelector } from '../../store/hooks';
 import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import type { RecordSummary } from '../Record/RecordRow';
@@ -43,7 +45,8 @@ export function MapScreen(): ReactElement {
     const { layouts, expandedListHeight, handleScreenLayout, setSearchControlsHeight } =
         useMapLayout();
     const { placeId, place, selectPlace, clearSelection } = usePlaceSelection();
-    const [chooserGroups, setChooserGroups] = useState<MarkerGroup[] | null>(null);
+    const filters = useAppSelector((state) => state.filters);
+    const [chooserGroups, setChooserGroups] = useChooserGroups(filters);
     const [isListExpanded, setIsListExpanded] = useState(false);
     const markers = useVisibleMarkers(region, viewport, layouts.list.insets);
     const { zoom = 0, heading = 0 } = viewport ?? {};
@@ -86,8 +89,7 @@ export function MapScreen(): ReactElement {
     function handleGroupPress(group: MarkerGroup): void {
         playHaptic('selection');
         const overlappingGroups = findOverlappingGroups(markers.groups, group, zoom);
-        const splitView =
-            !group.marker && findSplitView(markers.tiles, store.getState().filters, group, zoom);
+        const splitView = !group.marker && findSplitView(markers.tiles, filters, group, zoom);
         if (splitView) {
             closeSheets();
             mapRef.current?.moveTo({ ...splitView, heading }, layouts[listName].insets);
@@ -155,7 +157,6 @@ export function MapScreen(): ReactElement {
             ) : (
                 <ListSheet
                     markers={markers}
-                    center={viewport?.center}
                     expandedHeight={expandedListHeight}
                     isExpanded={isListExpanded}
                     onExpandedChange={setIsListExpanded}
@@ -165,6 +166,19 @@ export function MapScreen(): ReactElement {
             )}
         </View>
     );
+}
+
+/** The chooser closes when the filters change, because its groups were counted with the old ones. */
+function useChooserGroups(
+    filters: Filters,
+): [MarkerGroup[] | null, (groups: MarkerGroup[] | null) => void] {
+    const [chooser, setChooser] = useState<{ groups: MarkerGroup[]; filters: Filters } | null>(
+        null,
+    );
+    return [
+        chooser?.filters === filters ? chooser.groups : null,
+        (groups) => setChooser(groups && { groups, filters }),
+    ];
 }
 
 /** Hands over the `bounds` that another screen asked for, once. */

@@ -7,10 +7,10 @@ import type { MarkerGroup } from '../../domain/markers/clustering';
 import { findNearestMembers } from '../../domain/markers/members';
 import { getMarkerKey, type Marker, type MarkerTile } from '../../domain/markers/tile';
 import { useFormatters } from '../../providers/formatters';
+import { useIsOnline } from '../../providers/services';
 import { useUserLocation } from '../../providers/useUserLocation';
 import { useAppSelector } from '../../store/hooks';
 import { createStyles } from '../../theme/theme';
-import { RADIUS } from '../../theme/tokens';
 import { SheetList } from '../MapSheet/SheetList';
 import { RecordRow, type RecordSummary } from '../Record/RecordRow';
 import { CategoryBadge } from '../ui/CategoryBadge';
@@ -31,7 +31,8 @@ interface MarkerListProps {
 /** The members of `groups`, nearest first. A row shows its category until its name has loaded. */
 export function MarkerList({ tiles, groups, center, onPress }: MarkerListProps): ReactElement {
     const styles = useStyles();
-    const { t } = useTranslation();
+    const { t } = useTranslation(['common', 'map']);
+    const isOnline = useIsOnline();
     const { formatDistanceAndDirection } = useFormatters();
     const filters = useAppSelector((state) => state.filters);
     const { fix } = useUserLocation();
@@ -60,7 +61,9 @@ export function MarkerList({ tiles, groups, center, onPress }: MarkerListProps):
                 ) : (
                     <ListRow
                         title={t(routeType ? `routeType.${routeType}` : `category.${category}`)}
-                        subtitle={locationText}
+                        subtitle={[locationText, !isOnline && t('map:nameNotDownloaded')]
+                            .filter(Boolean)
+                            .join(' · ')}
                         leading={<CategoryBadge category={category} />}
                         style={styles.unnamedRow}
                         onPress={() => onPress(marker, undefined)}
@@ -89,5 +92,5 @@ const useStyles = createStyles((colors) => ({
         borderTopWidth: StyleSheet.hairlineWidth,
         borderColor: colors.border,
     },
-    unnamedRow: { minHeight: 72, paddingHorizontal: 12, borderRadius: RADIUS },
+    unnamedRow: { minHeight: 72, paddingHorizontal: 12 },
 }));

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { MapInsets, Viewport } from '../../domain/camera';
+import type { Position } from '../../domain/geometry';
 import {
     clusterMarkers,
     getDependencyBox,
@@ -11,7 +12,7 @@ import {
 } from '../../domain/markers/clustering';
 import { countUnknown } from '../../domain/markers/selection';
 import { getUncoveredBox, getViewBox } from '../../domain/markers/viewBox';
-import { containsPoint, toBounds } from '../../domain/markers/worldUnits';
+import { containsPoint, toBounds, toPosition } from '../../domain/markers/worldUnits';
 import { type MarkerTiles, useMarkerTiles } from '../../providers/useMarkerTiles';
 import { useAppSelector } from '../../store/hooks';
 import { useValueWhen } from './useValueWhen';
@@ -23,6 +24,8 @@ export interface VisibleMarkers extends MarkerTiles {
     groupsInView: readonly MarkerGroup[];
     /** How many markers in view an attribute filter hides as not known. */
     hiddenUnknownCount: number;
+    /** The middle of the part of the map that shows. */
+    center: Position | null;
 }
 
 export function useVisibleMarkers(
@@ -53,5 +56,8 @@ export function useVisibleMarkers(
         () => (viewBox && !filters.includeUnknown ? countUnknown(tiles, filters, viewBox) : 0),
         [tiles, filters, viewBox],
     );
-    return { ...markerTiles, groups, groupsInView, hiddenUnknownCount };
+    const center =
+        viewBox &&
+        toPosition((viewBox.left + viewBox.right) / 2, (viewBox.top + viewBox.bottom) / 2);
+    return { ...markerTiles, groups, groupsInView, hiddenUnknownCount, center };
 }

@@ -7,7 +7,7 @@ export const map = defineMessages({
         filters: 'Filters',
         activeFilters: 'Filters, {{count}} on',
         offline: 'Offline',
-        showUnknown: 'Show {{count, number}} hidden as not known',
+        showUnknown: 'Include {{count, number}} not known',
         hideUnknown: 'Hide those not known',
         loading: 'Loading places…',
         inView_one: '{{count, number}} place in view',
@@ -16,6 +16,7 @@ export const map = defineMessages({
         noneInView: 'No places in view',
         notLoaded: 'Places not loaded',
         placesHere: '{{count, number}} places at this spot',
+        nameNotDownloaded: 'Name not downloaded',
         showList: 'List',
         showMap: 'Map',
         empty: {
@@ -53,6 +54,7 @@ export const map = defineMessages({
         noneInView: 'Ei kohteita näkyvissä',
         notLoaded: 'Kohteita ei ole ladattu',
         placesHere: '{{count, number}} kohdetta samassa paikassa',
+        nameNotDownloaded: 'Nimeä ei ole ladattu',
         showList: 'Lista',
         showMap: 'Kartta',
         empty: {
@@ -91,6 +93,7 @@ export const map = defineMessages({
         noneInView: 'Inga platser i vyn',
         notLoaded: 'Platserna har inte laddats',
         placesHere: '{{count, number}} platser på samma ställe',
+        nameNotDownloaded: 'Namnet är inte nedladdat',
         showList: 'Lista',
         showMap: 'Karta',
         empty: {
