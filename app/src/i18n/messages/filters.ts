@@ -23,8 +23,8 @@ export const filters = defineMessages({
         },
         unknown: {
             title: 'Include not known',
-            hidden_one: '{{count, number}} place is hidden as not known',
-            hidden_other: '{{count, number}} places are hidden as not known',
+            hidden_one: '{{count, number}} place is hidden',
+            hidden_other: '{{count, number}} places are hidden',
             included_one: '{{count, number}} such place is included',
             included_other: '{{count, number}} such places are included',
         },
