@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { buildDirections, createFakeDirectionsService } from '../../../test/fakes/directions';
@@ -107,6 +108,6 @@ test('hands off the access point when the request is refused', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Open in navigation app' }));
 
     await waitFor(() =>
-        expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('63.000000,28.000000')),
+        expect(openUrl).toHaveBeenCalledWith(Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=63.000000,28.000000&dirflg=d' : 'geo:63.000000,28.000000?q=63.000000,28.000000'),
     );
 });
