@@ -108,6 +108,10 @@ test('hands off the access point when the request is refused', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Open in navigation app' }));
 
     await waitFor(() =>
-        expect(openUrl).toHaveBeenCalledWith(Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=63.000000,28.000000&dirflg=d' : 'geo:63.000000,28.000000?q=63.000000,28.000000'),
+        expect(openUrl).toHaveBeenCalledWith(
+            Platform.OS === 'ios'
+                ? 'https://maps.apple.com/?daddr=63.000000,28.000000&dirflg=d'
+                : 'geo:63.000000,28.000000?q=63.000000,28.000000',
+        ),
     );
 });
