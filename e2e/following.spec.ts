@@ -99,6 +99,8 @@ test('My position gives coordinates, 112 and the nearest shelter with no network
     await phone.emitFix({ lat: 62.8924, lon: 27.677 });
     await phone.getButton('My position').click();
     await phone.page.getByTestId('shelter-bearing').waitFor();
+    // Tiles are shown before they are stored; a query waits behind their write.
+    await phone.page.evaluate(() => window.preview.services.database.selectAll('SELECT 1'));
     await phone.setConnection('airplane');
     await phone.launch();
 

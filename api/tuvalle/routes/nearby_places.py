@@ -52,18 +52,18 @@ def find_candidates(session: Session, route_ids: Collection[int]) -> dict[int, l
     is_near = func.ST_DWithin(
         Place.position, func.geography(pieces.c.shape), CANDIDATE_RADIUS_M, False
     )
-    pairs = (
-        select(Route.id.label("route_id"), Place.id.label("place_id"))
-        .select_from(Route)
-        .join(pieces, true())
-        .join(Place, is_near)
-        .where(Route.id.in_(route_ids), Place.is_visible, Place.category.in_(LISTED_CATEGORIES))
-        .distinct()
-        .subquery()
+    rows = (
+        session.execute(
+            select(Route.id, Place)
+            .select_from(Route)
+            .join(pieces, true())
+            .join(Place, is_near)
+            .where(Route.id.in_(route_ids), Place.is_visible, Place.category.in_(LISTED_CATEGORIES))
+            .order_by(Place.id)
+        )
+        .unique()
+        .all()
     )
-    rows = session.execute(
-        select(pairs.c.route_id, Place).join(Place, Place.id == pairs.c.place_id).order_by(Place.id)
-    ).all()
     summaries = serialize_places(session, [place for _, place in rows], PlaceSummary)
     candidates = defaultdict(list)
     for (route_id, _), summary in zip(rows, summaries, strict=True):

@@ -22,7 +22,6 @@ import { SHELTER_RADIUS_M, useNearestShelter } from './useNearestShelter';
 
 export function NearestShelter({ from }: { from: Position }): ReactElement {
     const { t } = useTranslation('follow');
-    const { formatDistance } = useFormatters();
     const shelter = useNearestShelter(from);
     return (
         <>
@@ -31,7 +30,7 @@ export function NearestShelter({ from }: { from: Position }): ReactElement {
             {shelter === null && (
                 <Card>
                     <Text color="secondaryText">
-                        {t('position.noShelter', { distance: formatDistance(SHELTER_RADIUS_M) })}
+                        {t('position.noShelter', { radiusKm: SHELTER_RADIUS_M / 1000 })}
                     </Text>
                 </Card>
             )}

@@ -86,7 +86,7 @@ export const follow = defineMessages({
             shelter: 'Nearest shelter',
             bearing: '{{toward}} · {{degrees}}°',
             shelterHint: 'In a straight line. Shelters known to be closed or locked are left out.',
-            noShelter: 'No open shelter within {{distance}} is stored on this phone.',
+            noShelter: 'No open shelter within {{radiusKm}} km is stored on this phone.',
         },
     },
     fi: {
@@ -177,7 +177,7 @@ export const follow = defineMessages({
             bearing: '{{toward}} · {{degrees}}°',
             shelterHint:
                 'Linnuntietä. Suljetuiksi tai lukituiksi tiedetyt suojat eivät ole mukana.',
-            noShelter: 'Puhelimeen ei ole tallennettu avointa suojaa {{distance}}:n säteeltä.',
+            noShelter: 'Puhelimeen ei ole tallennettu avointa suojaa {{radiusKm}} km:n säteeltä.',
         },
     },
     sv: {
@@ -266,7 +266,7 @@ export const follow = defineMessages({
             shelter: 'Närmaste skydd',
             bearing: '{{toward}} · {{degrees}}°',
             shelterHint: 'Fågelvägen. Skydd som veterligen är stängda eller låsta visas inte.',
-            noShelter: 'Inget öppet skydd inom {{distance}} finns sparat på telefonen.',
+            noShelter: 'Inget öppet skydd inom {{radiusKm}} km finns sparat på telefonen.',
         },
     },
 });
