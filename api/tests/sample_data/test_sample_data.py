@@ -3,8 +3,8 @@ from random import Random
 import pytest
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
-from tests.support.databases import create_migrated_database
 
+from dev.databases import create_migrated_database
 from dev.sample_data.loader import load_sample_data
 from dev.sample_data.names import generate_genitive_name
 from tests.support.records import insert_place
