@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { test as phoneTest, waitForMapIdle } from '../support/phone';
 
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/screenshots');
+export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/screenshots');
 const LAYOUT_SETTLE_MS = 600;
 
 const VARIANTS = [
