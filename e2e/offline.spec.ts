@@ -63,7 +63,7 @@ test('spec check 6: a downloaded area opens after a restart in airplane mode', a
     await expect(phone.getText('Not downloaded')).toBeHidden();
 
     await showArea(phone, HELSINKI, 5000);
-    await phone.getButton('Not downloaded · go to an area').click();
+    await phone.getButton('Not downloaded · show area').click();
     await expect(phone.getText('Not downloaded')).toBeHidden();
 
     await phone.navigate('PlaceDetail', { placeId: (await findLeanTo(HELSINKI)).id });

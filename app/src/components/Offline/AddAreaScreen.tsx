@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ import type { Services } from '../../services/services';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { buildFeature, buildFeatureCollection } from '../MapCanvas/features';
 import { buildCasedLineLayers } from '../MapCanvas/layers';
-import { MapCanvas } from '../MapCanvas/MapCanvas';
+import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -28,7 +28,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { SelectionFrame } from './SelectionFrame';
 import { SelectionPanel } from './SelectionPanel';
 import { useContextMarkers } from './useContextMarkers';
-import { useDownloadChecks } from './useDownloadChecks';
+import { useObstacles } from './useObstacles';
 import { useOfflineOverlays } from './useOfflineOverlays';
 import { useSelection } from './useSelection';
 
@@ -61,13 +61,14 @@ export function AddAreaScreen({
     const services = useServices();
     const navigation = useNavigation();
     const areas = useObservable(services.offlineAreas.areas);
-    const { describeObstacle } = useDownloadChecks();
+    const { describeObstacle } = useObstacles();
     const controlsTop = useSafeAreaInsets().top + CONTROL_MARGIN;
     const insets = { top: controlsTop + TOUCH_TARGET, bottom: 0, left: 0 };
     const [initialBounds] = useState(() => params?.bounds ?? getDefaultBounds(services));
     // Read once: it is a native call, and this screen renders on every frame of a drag.
     const [freeDiskBytes] = useState(services.getFreeDiskBytes);
-    const { selection, setSize, setCamera, setCorners } = useSelection(initialBounds, {
+    const mapRef = useRef<MapController>(null);
+    const { selection, setSize, setCamera, setCorners } = useSelection(mapRef, initialBounds, {
         ...insets,
         bottom: ATTRIBUTION_HEIGHT,
     });
@@ -102,8 +103,7 @@ export function AddAreaScreen({
             <View style={styles.fill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
                 {selection && (
                     <MapCanvas
-                        // A new size comes with a new camera.
-                        key={`${selection.size.width}x${selection.size.height}`}
+ref={mapRef}
                         initialView={{ camera: selection.camera }}
                         insets={insets}
                         overlays={overlays}

@@ -4,19 +4,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Bounds, getBoundsCenter, getDistanceM } from '../../domain/geometry';
-import { MAX_AREA_NAME_LENGTH } from '../../domain/offline/area';
 import type { DownloadEstimate } from '../../domain/offline/limits';
 import { estimateTileBytes } from '../../domain/offline/tileCells';
 import { useFormatters } from '../../providers/formatters';
-import { useServices } from '../../providers/services';
-import type { DownloadOptions } from '../../services/offline/offlineAreas';
 import { createStyles } from '../../theme/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADIUS } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { AreaNameDialog } from './AreaNameDialog';
+import { NewAreaDialog } from './NewAreaDialog';
 import { useAreaPreview } from './useAreaPreview';
-import { useDownloadChecks } from './useDownloadChecks';
 
 interface SelectionPanelProps {
     bounds: Bounds;
@@ -45,11 +41,9 @@ export function SelectionPanel({
     const styles = useStyles();
     const { t } = useTranslation('offline');
     const { formatBytes, formatDistance, formatNumber } = useFormatters();
-    const { offlineAreas, createUuid } = useServices();
-    const { requestConsent } = useDownloadChecks();
     const paddingBottom = useSafeAreaInsets().bottom + 16;
     const { data, isPlaceholderData } = useAreaPreview(exceededLimit ? null : bounds);
-    const [draft, setDraft] = useState<{ id: string; options: DownloadOptions } | null>(null);
+    const [isConfirming, setIsConfirming] = useState(false);
 
     const preview = exceededLimit ? undefined : data;
     const suggestedName = presetName ?? preview?.suggestedName ?? t('selection.defaultName');
@@ -60,11 +54,6 @@ export function SelectionPanel({
         [t('selection.places'), formatCount(preview?.placeCount), isPlaceholderData],
         [t('selection.routes'), formatCount(preview?.routeCount), isPlaceholderData],
     ] as const;
-
-    async function openConfirmation(): Promise<void> {
-        const options = await requestConsent(downloadBytes);
-        setDraft(options && { id: createUuid(), options });
-    }
 
     return (
         <View style={[styles.panel, { paddingBottom }]}>
@@ -107,25 +96,16 @@ export function SelectionPanel({
                 <Button
                     label={t('selection.continue')}
                     isDisabled={exceededLimit !== null}
-                    onPress={() => void openConfirmation()}
+                    onPress={() => setIsConfirming(true)}
                 />
             </View>
-            {draft && (
-                <AreaNameDialog
-                    title={t('selection.confirmTitle')}
-                    message={
-                        downloadBytes > 0
-                            ? t('selection.confirmMessage', { size: formatBytes(downloadBytes) })
-                            : t('selection.sharedMessage')
-                    }
-                    initialName={suggestedName.slice(0, MAX_AREA_NAME_LENGTH)}
-                    submitLabel={t('action.download')}
-                    onSubmit={(name) =>
-                        offlineAreas
-                            .addArea({ id: draft.id, name, bounds }, draft.options)
-                            .then(onAdded)
-                    }
-                    onDismiss={() => setDraft(null)}
+            {isConfirming && (
+                <NewAreaDialog
+                    bounds={bounds}
+                    downloadBytes={downloadBytes}
+                    suggestedName={suggestedName}
+                    onAdded={onAdded}
+                    onDismiss={() => setIsConfirming(false)}
                 />
             )}
         </View>

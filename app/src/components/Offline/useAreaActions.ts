@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { OfflineArea } from '../../domain/offline/area';
-import { estimateAreaDownload } from '../../domain/offline/limits';
+import { estimateAreaDownload, needsMeteredConsent } from '../../domain/offline/limits';
 import { useConfirm } from '../../providers/dialogs';
 import { useFormatters } from '../../providers/formatters';
 import { useServices } from '../../providers/services';
 import { useToast } from '../../providers/toasts';
 import { useRequireAccount } from '../Account/useRequireAccount';
-import { useDownloadChecks } from './useDownloadChecks';
+import { useObstacles } from './useObstacles';
 
 interface AreaActions {
     /** Downloads, resumes or updates the area. */
@@ -19,24 +19,34 @@ interface AreaActions {
 export function useAreaActions(area: OfflineArea): AreaActions {
     const { offlineAreas, network, getFreeDiskBytes, getTime } = useServices();
     const { t } = useTranslation(['offline', 'common']);
-    const { formatError } = useFormatters();
-    const { explainObstacle, requestConsent } = useDownloadChecks();
+    const { formatBytes, formatError } = useFormatters();
+    const { explainObstacle } = useObstacles();
     const requireAccount = useRequireAccount();
     const confirm = useConfirm();
     const showToast = useToast();
     const showError = (error: unknown): void => showToast({ message: formatError(error) });
 
+    function confirmMeteredDownload(downloadBytes: number): Promise<boolean> {
+        return confirm({
+            title: t('metered.title'),
+            message: t('metered.message', { size: formatBytes(downloadBytes) }),
+            confirmLabel: t('action.download'),
+            cancelLabel: t('metered.cancel'),
+        });
+    }
+
     async function queueDownload(): Promise<void> {
         const areas = offlineAreas.areas.getValue();
         const estimate = estimateAreaDownload(area, areas, getFreeDiskBytes(), getTime());
-        const obstacle = network.getValue().isOnline ? estimate.exceededLimit : 'no_network';
+        const { isOnline, isMetered } = network.getValue();
+        const obstacle = isOnline ? estimate.exceededLimit : 'no_network';
         if (obstacle) {
             explainObstacle(obstacle);
             return;
         }
-        const options = await requestConsent(estimate.downloadBytes);
-        if (options) {
-            await offlineAreas.queueDownload(area.id, options);
+        const needsConsent = needsMeteredConsent(estimate.downloadBytes, isMetered);
+        if (!needsConsent || (await confirmMeteredDownload(estimate.downloadBytes))) {
+            await offlineAreas.queueDownload(area.id, { isMeteredAllowed: needsConsent });
         }
     }
 

@@ -4,14 +4,14 @@ import { MAX_AREA_COUNT } from '../../domain/offline/limits';
 import { useServices } from '../../providers/services';
 import { useRequireAccount } from '../Account/useRequireAccount';
 import type { AddAreaParams } from './AddAreaScreen';
-import { useDownloadChecks } from './useDownloadChecks';
+import { useObstacles } from './useObstacles';
 
 /** Returns a function that opens Add area, or explains why no area can be added now. */
 export function useOpenAddArea(): (params?: AddAreaParams) => void {
     const { network, offlineAreas, session } = useServices();
     const navigation = useNavigation();
     const requireAccount = useRequireAccount();
-    const { explainObstacle } = useDownloadChecks();
+    const { explainObstacle } = useObstacles();
 
     // It can run after a sign-in, so it reads the services instead of this render's values.
     function openScreen(params: AddAreaParams): void {

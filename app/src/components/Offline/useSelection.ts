@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type RefObject, useState } from 'react';
 
 import { type Camera, type MapInsets, resolveCamera, type Size } from '../../domain/camera';
 import type { Bounds } from '../../domain/geometry';
@@ -9,6 +9,9 @@ import {
     type Point,
     spanFrame,
 } from '../../domain/offline/selection';
+import type { MapController } from '../MapCanvas/MapCanvas';
+
+const NO_INSETS = { top: 0, bottom: 0, left: 0 };
 
 export interface Selection {
     frame: Frame;
@@ -27,7 +30,7 @@ interface SelectionControls {
 }
 
 /** The frame stays in place on screen while the map moves under it. */
-export function useSelection(initialBounds: Bounds, insets: MapInsets): SelectionControls {
+export function useSelection(mapRef: RefObject<MapController | null>, initialBounds: Bounds, insets: MapInsets): SelectionControls {
     const [view, setView] = useState<Omit<Selection, 'bounds'> | null>(null);
     const selection = view && {
         ...view,
@@ -43,6 +46,7 @@ export function useSelection(initialBounds: Bounds, insets: MapInsets): Selectio
             const bounds = selection?.bounds ?? initialBounds;
             const camera = resolveCamera({ bounds }, size, insets);
             setView({ size, camera, frame: getBoundsFrame(bounds, camera, size) });
+            mapRef.current?.moveTo(camera, NO_INSETS);
         }
     }
 

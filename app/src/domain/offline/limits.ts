@@ -11,8 +11,7 @@ export const MAX_AREA_COUNT = 10;
 export const MAX_AREA_BYTES = 2e9;
 /** Downloads leave this much free, so that the phone and the app's database keep working. */
 export const RESERVED_DISK_BYTES = 200e6;
-/** From this size a download on mobile data needs the user's consent. */
-export const LARGE_DOWNLOAD_BYTES = 50e6;
+const LARGE_DOWNLOAD_BYTES = 50e6;
 
 export type SizeLimit = 'outside_finland' | 'area_too_large' | 'pack_budget' | 'disk_space';
 
@@ -20,6 +19,10 @@ export interface DownloadEstimate {
     /** What remains to be downloaded, without the tiles that the phone already has. */
     downloadBytes: number;
     exceededLimit: SizeLimit | null;
+}
+
+export function needsMeteredConsent(downloadBytes: number, isMetered: boolean): boolean {
+    return isMetered && downloadBytes >= LARGE_DOWNLOAD_BYTES;
 }
 
 export function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {

@@ -111,7 +111,7 @@ export const offline = defineMessages({
             available: 'Available offline',
         },
         notDownloaded: 'Not downloaded',
-        goToArea: 'Not downloaded · go to an area',
+        goToArea: 'Not downloaded · show area',
         chooseArea: 'Your offline areas',
         readyToast: '{{name}} is ready for offline use',
         errors: {
@@ -230,7 +230,7 @@ export const offline = defineMessages({
             available: 'Toimii ilman verkkoa',
         },
         notDownloaded: 'Ei ladattu',
-        goToArea: 'Ei ladattu · siirry alueelle',
+        goToArea: 'Ei ladattu · näytä alue',
         chooseArea: 'Offline-alueesi',
         readyToast: '{{name}} toimii nyt ilman verkkoa',
         errors: {
@@ -323,7 +323,7 @@ export const offline = defineMessages({
             },
         },
         selection: {
-            hint: 'Dra kartan eller ett hörn',
+            hint: 'Dra karta eller hörn',
             drawHint: 'Dra för att rita området',
             draw: 'Rita ett nytt område',
             stopDrawing: 'Sluta rita',
@@ -350,7 +350,7 @@ export const offline = defineMessages({
             available: 'Fungerar utan nät',
         },
         notDownloaded: 'Inte nedladdat',
-        goToArea: 'Inte nedladdat · gå till ett område',
+        goToArea: 'Inte nedladdat · visa område',
         chooseArea: 'Dina offlineområden',
         readyToast: '{{name}} fungerar nu utan nät',
         errors: {

@@ -2,7 +2,7 @@ import { ApiError, isTransientError } from '../../api/errors';
 import type { FailureReason, OfflineArea } from '../../domain/offline/area';
 import {
     estimateAreaDownload,
-    LARGE_DOWNLOAD_BYTES,
+    needsMeteredConsent,
     RESERVED_DISK_BYTES,
 } from '../../domain/offline/limits';
 import { downloadArea } from './areaDownload';
@@ -47,7 +47,7 @@ export function createDownloadQueue(
         }
         const areas = registry.areas.getValue();
         const { downloadBytes } = estimateAreaDownload(area, areas, freeDiskBytes, getTime());
-        const needsConsent = isMetered && downloadBytes >= LARGE_DOWNLOAD_BYTES;
+        const needsConsent = needsMeteredConsent(downloadBytes, isMetered);
         return needsConsent && !area.download?.isMeteredAllowed ? 'metered' : null;
     }
 
