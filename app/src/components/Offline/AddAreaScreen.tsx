@@ -103,7 +103,7 @@ export function AddAreaScreen({
             <View style={styles.fill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
                 {selection && (
                     <MapCanvas
-ref={mapRef}
+                        ref={mapRef}
                         initialView={{ camera: selection.camera }}
                         insets={insets}
                         overlays={overlays}

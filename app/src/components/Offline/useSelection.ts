@@ -30,7 +30,11 @@ interface SelectionControls {
 }
 
 /** The frame stays in place on screen while the map moves under it. */
-export function useSelection(mapRef: RefObject<MapController | null>, initialBounds: Bounds, insets: MapInsets): SelectionControls {
+export function useSelection(
+    mapRef: RefObject<MapController | null>,
+    initialBounds: Bounds,
+    insets: MapInsets,
+): SelectionControls {
     const [view, setView] = useState<Omit<Selection, 'bounds'> | null>(null);
     const selection = view && {
         ...view,

@@ -1,5 +1,4 @@
 import type { Page, PlaceDetail, PlaceQuery, RouteQuery } from '../../api/types';
-import { MAP_CATEGORIES, ROUTE_TYPES } from '../../domain/categories';
 import {
     type Bounds,
     getBoundsAround,
@@ -100,16 +99,8 @@ export function createStoredSource({
     return {
         getPlace: (id) => getRecord('place', id, findSavedPlace(id)),
         getRoute: (id) => getRecord('route', id),
-        listPlaces: (query) =>
-            listRecords(
-                buildSearch(
-                    'place',
-                    query.category?.length ? query.category : MAP_CATEGORIES,
-                    query,
-                ),
-            ),
-        listRoutes: (query) =>
-            listRecords(buildSearch('route', query.type?.length ? query.type : ROUTE_TYPES, query)),
+        listPlaces: (query) => listRecords(buildSearch('place', query.category ?? [], query)),
+        listRoutes: (query) => listRecords(buildSearch('route', query.type ?? [], query)),
         getMarkerRecords: async ({ placeId, routeId }) => ({
             places: await selectSummaries(database, 'place', placeId),
             routes: await selectSummaries(database, 'route', routeId),

@@ -12,7 +12,7 @@ import { type AttributeValues, foldText, getAttributeMask, type RecordKind } fro
 
 export interface RecordSearch {
     kind: RecordKind;
-    /** Categories of places, or types of routes. */
+    /** Categories of places, or types of routes. Empty means all but parking. */
     types: readonly string[];
     bounds: Bounds | null;
     circle: { center: Position; radiusM: number } | null;
@@ -74,7 +74,11 @@ function buildConditions(search: RecordSearch, words: string[]): SqlFragment[] {
         { sql: 'kind = ?', parameters: [kind] },
         ...words.map((word) => ({ sql: 'instr(search_name, ?) > 0', parameters: [word] })),
         ...buildAttributeConditions(search),
-        { sql: `type IN (${types.map(() => '?').join()})`, parameters: [...types] },
+        {
+            sql:
+                types.length > 0 ? `type IN (${types.map(() => '?').join()})` : "type != 'parking'",
+            parameters: [...types],
+        },
     ];
     if (bounds) {
         conditions.push(buildBoundsCondition(bounds));
@@ -113,10 +117,6 @@ export async function searchRecords<Summary>(
     const order = joinFragments(buildSortKeys(search, words), ', ');
     const matches = `offline_records INDEXED BY offline_records_search_index WHERE ${where.sql}`;
 
-    const [{ totalCount }] = await executor.selectAll<{ totalCount: number }>(
-        `SELECT count(*) AS totalCount FROM ${matches}`,
-        where.parameters,
-    );
     const items = await selectJson<Summary>(
         executor,
         `SELECT coalesce(summary_json, detail_json) AS json FROM offline_records
@@ -124,6 +124,14 @@ export async function searchRecords<Summary>(
         ORDER BY ${order.sql}`,
         [...where.parameters, ...order.parameters, limit, offset, ...order.parameters],
     );
+    // A first page that is not full already tells the count, which saves a second scan.
+    const isWholeResult = offset === 0 && items.length < limit;
+    const [{ totalCount }] = isWholeResult
+        ? [{ totalCount: items.length }]
+        : await executor.selectAll<{ totalCount: number }>(
+              `SELECT count(*) AS totalCount FROM ${matches}`,
+              where.parameters,
+          );
     return {
         items,
         totalCount,
