@@ -58,8 +58,12 @@ export function joinPages<Item extends { id: string }>(data?: InfiniteData<Page<
 
 /** Resolves when the place's rating, reviews and photos that are on screen have reloaded. */
 export async function invalidatePlaceContent(client: QueryClient, placeId: string): Promise<void> {
-    await Promise.all([
-        client.invalidateQueries({ queryKey: getContentQueryKey(placeId) }),
-        client.invalidateQueries({ queryKey: ['place', placeId] }),
-    ]);
+    const queryKeys = [getContentQueryKey(placeId), ['place', placeId]];
+    await Promise.all(
+        queryKeys.map(async (queryKey) => {
+            // Invalidation alone would accept a first load that began before the change.
+            await client.cancelQueries({ queryKey });
+            await client.invalidateQueries({ queryKey });
+        }),
+    );
 }

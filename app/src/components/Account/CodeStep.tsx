@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isTransientError } from '../../api/errors';
 import { CODE_LENGTH, extractCode } from '../../domain/signInCode';
 import { useFormatters } from '../../providers/formatters';
 import { useServices } from '../../providers/services';
@@ -49,7 +50,13 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     };
     const signIn = useMutation({
         mutationFn: (enteredCode: string) => session.signIn(email, enteredCode),
-        onError: showError,
+        onError: (cause) => {
+            showError(cause);
+            // A refused code makes room for the next paste. An unsent one stays for Continue.
+            if (!isTransientError(cause)) {
+                setCode('');
+            }
+        },
     });
     const resend = useMutation({
         mutationFn: () => session.requestCode(email),

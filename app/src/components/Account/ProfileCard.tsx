@@ -26,25 +26,23 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
     const editLabel = t(user.displayName ? 'profile.editName' : 'profile.addName');
     return (
         <Card style={styles.card}>
-            <Avatar name={user.displayName} size={64} />
-            <View style={styles.texts}>
-                <Touchable
-                    aria-label={[user.displayName, editLabel].filter(Boolean).join(', ')}
-                    style={styles.nameRow}
-                    onPress={() => requireAccount('account', () => setIsEditing(true))}
-                >
-                    <Text variant="heading" style={styles.texts}>
-                        {user.displayName ?? editLabel}
+            <Touchable
+                aria-label={[user.displayName, user.email, editLabel].filter(Boolean).join(', ')}
+                style={styles.row}
+                onPress={() => requireAccount('account', () => setIsEditing(true))}
+            >
+                <Avatar name={user.displayName} size={56} />
+                <View style={styles.texts}>
+                    <Text variant="heading">{user.displayName ?? editLabel}</Text>
+                    <Text variant="caption" color="secondaryText" numberOfLines={1}>
+                        {user.email}
                     </Text>
-                    <Icon name="pencil-outline" />
-                </Touchable>
-                <Text variant="caption" color="secondaryText">
-                    {user.email}
-                </Text>
-                <Text variant="caption" color="secondaryText">
-                    {t('profile.memberSince', { date: formatDate(user.createdAt) })}
-                </Text>
-            </View>
+                    <Text variant="caption" color="secondaryText">
+                        {t('profile.memberSince', { date: formatDate(user.createdAt) })}
+                    </Text>
+                </View>
+                <Icon name="pencil-outline" />
+            </Touchable>
             {isEditing && (
                 <Dialog title={editLabel} onDismiss={closeDialog}>
                     <NameForm
@@ -62,13 +60,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-    texts: { flex: 1 },
-    nameRow: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: 48,
-        marginVertical: -8,
-        gap: 8,
-    },
+    card: { padding: 0, gap: 0 },
+    row: { flexDirection: 'row', alignItems: 'center', padding: 16, gap: 12 },
+    texts: { flex: 1, gap: 2 },
 });

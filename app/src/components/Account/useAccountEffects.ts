@@ -8,7 +8,8 @@ import { useIsForeground } from '../../providers/useIsForeground';
 import { useAppSelector } from '../../store/hooks';
 import { useSavedLists } from '../Lists/useSavedLists';
 
-const FLUSH_INTERVAL_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 240_000;
 
 export function useAccountEffects(): void {
     const { session, outbox, getLanguage } = useServices();
@@ -17,7 +18,7 @@ export function useAccountEffects(): void {
     const language = useAppSelector(getLanguage);
     const isOnline = useIsOnline();
     const isForeground = useIsForeground();
-    const hasWaitingItems = useObservable(outbox.items).some(({ errorCode }) => !errorCode);
+    const waitingCount = useObservable(outbox.items).filter(({ errorCode }) => !errorCode).length;
 
     // Keeps the offline copy current for a user who never opens the Saved tab.
     useSavedLists();
@@ -37,12 +38,19 @@ export function useAccountEffects(): void {
 
     // A weak signal fails requests without ever reading as offline, so no reconnect follows.
     useEffect(() => {
-        if (!hasWaitingItems || !isOnline || !isForeground) {
+        if (waitingCount === 0 || !isOnline || !isForeground) {
             return undefined;
         }
-        const timer = setInterval(outbox.flush, FLUSH_INTERVAL_MS);
-        return () => clearInterval(timer);
-    }, [outbox, hasWaitingItems, isOnline, isForeground]);
+        let timer: ReturnType<typeof setTimeout>;
+        function scheduleFlush(delayMs: number): void {
+            timer = setTimeout(() => {
+                void outbox.flush();
+                scheduleFlush(Math.min(2 * delayMs, MAX_RETRY_DELAY_MS));
+            }, delayMs);
+        }
+        scheduleFlush(FIRST_RETRY_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [outbox, waitingCount, isOnline, isForeground]);
 
     useEffect(
         () =>

@@ -20,9 +20,7 @@ function Tile({ item, size }: { item: SavedItem | undefined; size: number }): Re
     return item ? (
         <CategoryBadge category={getItemCategory(item)} size={size} />
     ) : (
-        <View
-            style={[styles.emptyTile, { width: size, height: size, borderRadius: size * 0.27 }]}
-        />
+        <View style={[styles.emptyTile, { width: size, height: size, borderRadius: size * 0.27 }]}>{size === LARGE_TILE_SIZE && <Icon name="bookmark-outline" size={32} color="outline" />}</View>
     );
 }
 
@@ -70,6 +68,6 @@ const useStyles = createStyles((colors) => ({
     },
     mosaic: { flexDirection: 'row', gap: TILE_GAP, marginRight: 14 },
     smallTiles: { gap: TILE_GAP },
-    emptyTile: { backgroundColor: colors.fill },
+    emptyTile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
     texts: { flex: 1, gap: 2 },
 }));

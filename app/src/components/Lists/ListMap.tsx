@@ -13,14 +13,20 @@ import { useOpenRecord } from '../Record/useOpenRecord';
 import { getItemCategory } from './getItemCategory';
 
 const SINGLE_ITEM_ZOOM = 11;
+// Keeps the names of the outermost markers on the screen.
+const LABEL_MARGIN_RATIO = 0.12;
 const LAYERS = [buildMarkerLayer('saved-items')];
 
 function getView(items: readonly SavedItem[]): CameraTarget {
     if (items.length === 1) {
         return { center: items[0].record, zoom: SINGLE_ITEM_ZOOM };
     }
-    const coordinates = items.map(({ record }) => [record.lon, record.lat]);
-    return { bounds: items.length > 0 ? getBounds(coordinates) : FINLAND_BOUNDS };
+    if (items.length === 0) {
+        return { bounds: FINLAND_BOUNDS };
+    }
+    const [west, south, east, north] = getBounds(items.map(({ record }) => [record.lon, record.lat]));
+    const margin = (east - west) * LABEL_MARGIN_RATIO;
+    return { bounds: [west - margin, south, east + margin, north] };
 }
 
 interface ListMapProps {

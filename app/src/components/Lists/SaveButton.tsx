@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,8 @@ export function SaveButton(item: ItemKey): ReactElement {
     const requireAccount = useRequireAccount();
     const lists = useObservable(useServices().savedLists.lists);
     const [isOpen, setIsOpen] = useState(false);
+    // The dialog steps aside when an expired session opens Sign-in over this screen.
+    const isFocused = useIsFocused();
     const isSaved = lists.some((list) => containsItem(list, item));
     return (
         <>
@@ -22,7 +25,7 @@ export function SaveButton(item: ItemKey): ReactElement {
                 isActive={isSaved}
                 onPress={() => requireAccount('lists', () => setIsOpen(true))}
             />
-            {isOpen && <SaveDialog item={item} onClose={() => setIsOpen(false)} />}
+            {isOpen && isFocused && <SaveDialog item={item} onClose={() => setIsOpen(false)} />}
         </>
     );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -60,7 +60,6 @@ export function SaveDialog({
     item: ItemKey;
     onClose: () => void;
 }): ReactElement {
-    const { session } = useServices();
     const { t } = useTranslation('lists');
     const isOnline = useIsOnline();
     const { lists, refresh } = useSavedLists();
@@ -70,8 +69,6 @@ export function SaveDialog({
     if (lists.length === 0 && refresh.isSuccess && isOnline && !isFirstList) {
         setIsFirstList(true);
     }
-    // A dialog would cover the Sign-in screen.
-    useEffect(() => session.onExpired(onClose), [session, onClose]);
 
     if (isFirstList || isCreating) {
         return (

@@ -85,9 +85,10 @@ export function createSession(dependencies: CoreServices & AccountAdapters): Ses
 
     async function handleUnauthorized(authorization: string | null): Promise<void> {
         const uid = user.getValue()?.uid;
-        if (uid && authorization && authorization === (await getAuthorization())) {
-            await tokens.setToken(uid, null);
+        const isCurrent = authorization !== null && authorization === (await getAuthorization());
+        if (uid && isCurrent && !isExpired.getValue()) {
             isExpired.setValue(true);
+            await tokens.setToken(uid, null);
             await expiredHooks.runAll();
         }
     }
