@@ -1,12 +1,16 @@
 import { completeSignIn, signIn } from './support/account';
 import { createList, findUnusedPlace } from './support/content';
 import { runSql } from './support/environment';
+import { showArea, tapMap, waitForMarkers } from './support/map';
 import { expect, test } from './support/phone';
 
 test('spec check 1: a guest reads a lean-to, and Save to list opens Sign-in', async ({ phone }) => {
     const place = findUnusedPlace();
-    await phone.navigate('Home', { screen: 'Map', params: { placeId: place.id } });
+    await showArea(phone, place, 200);
+    await waitForMarkers(phone);
 
+    await tapMap(phone, place);
+    await expect(phone.page.getByRole('heading', { name: place.name })).toBeVisible();
     for (const field of ['Firewood', 'Overnight', 'Dogs', 'Wheelchair']) {
         await expect(phone.page.getByRole('group', { name: `${field}: ` })).toBeVisible();
     }
@@ -17,7 +21,9 @@ test('spec check 1: a guest reads a lean-to, and Save to list opens Sign-in', as
 });
 
 test('saving a route continues after sign-in, and its list opens offline', async ({ phone }) => {
-    const [routeId, routeName] = runSql('SELECT id, name FROM routes ORDER BY id LIMIT 1').split('|');
+    const [routeId, routeName] = runSql('SELECT id, name FROM routes ORDER BY id LIMIT 1').split(
+        '|',
+    );
     await phone.navigate('RouteDetail', { routeId });
     await phone.getButton('Save to list').click();
     await completeSignIn(phone);

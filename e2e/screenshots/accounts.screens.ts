@@ -27,7 +27,9 @@ function insertReviews(placeId: string) {
 }
 
 function scrollToHeading(phone: Phone, name: string) {
-    return phone.page.getByRole('heading', { name }).evaluate((element) => element.scrollIntoView());
+    return phone.page
+        .getByRole('heading', { name })
+        .evaluate((element) => element.scrollIntoView());
 }
 
 test('account-sign-in', async ({ phone, capture }) => {

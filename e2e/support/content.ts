@@ -11,14 +11,23 @@ export interface SamplePlace {
     lon: number;
 }
 
-/** Returns a place with no review or photo. It is random, so parallel tests do not share one. */
+/**
+ * Returns a place with no review or photo, whose marker no other covers. It is random, so that
+ * parallel tests do not share one.
+ */
 export function findUnusedPlace(category: Category = 'lean_to'): SamplePlace {
     return JSON.parse(
         runSql(`
             SELECT json_build_object('id', id::text, 'name', name, 'lat', lat, 'lon', lon)
-            FROM places
+            FROM places AS place
             WHERE category = '${category}' AND is_visible AND lat BETWEEN 63.5 AND 65
                 AND id NOT IN (SELECT place_id FROM reviews UNION SELECT place_id FROM photos)
+                AND NOT EXISTS (
+                    SELECT FROM places
+                    WHERE is_visible AND id <> place.id AND ST_DWithin(position, place.position, 150)
+                    UNION ALL
+                    SELECT FROM routes WHERE is_visible AND ST_DWithin(position, place.position, 150)
+                )
             ORDER BY random() LIMIT 1`),
     );
 }
@@ -56,7 +65,12 @@ export async function writeReview(phone: Phone, stars: string, text: string) {
 }
 
 /** Creates a list of the signed-in user through the list service, and returns its id. */
-export function createList(phone: Phone, name: string, placeIds: string[], routeIds: string[] = []) {
+export function createList(
+    phone: Phone,
+    name: string,
+    placeIds: string[],
+    routeIds: string[] = [],
+) {
     return phone.page.evaluate(
         async (list) => {
             const { savedLists, createUuid } = window.preview.services;

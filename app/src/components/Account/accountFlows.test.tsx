@@ -77,7 +77,10 @@ test('editing a review starts from the posted one', async () => {
     await pressButton('Post review');
 
     await waitFor(() => expect(saveReview).toHaveBeenCalled());
-    expect(await saveReview.mock.results[0].value).toMatchObject({ stars: 2, text: 'Dry firewood.' });
+    expect(await saveReview.mock.results[0].value).toMatchObject({
+        stars: 2,
+        text: 'Dry firewood.',
+    });
 });
 
 test('the author deletes a review after confirming', async () => {
@@ -127,7 +130,10 @@ test('of six picked photos, five are queued', async () => {
 
 test('a list is renamed', async () => {
     const { server } = await renderList();
-    server.handle('PATCH /lists/list-1', async (request) => ({ ...LIST, ...(await request.json()) }));
+    server.handle('PATCH /lists/list-1', async (request) => ({
+        ...LIST,
+        ...(await request.json()),
+    }));
 
     await pressButton('Rename list');
     fireEvent.changeText(screen.getByLabelText('List name'), 'Kainuu');

@@ -1,6 +1,4 @@
-import { creditsScreens } from '../Credits/screens';
 import { ListScreen } from '../Lists/ListScreen';
-import { photoScreens } from '../Photos/screens';
 import { ReviewScreen } from '../Reviews/ReviewScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -8,6 +6,4 @@ export const accountScreens = {
     SignIn: SignInScreen,
     List: ListScreen,
     Review: ReviewScreen,
-    ...photoScreens,
-    ...creditsScreens,
 };

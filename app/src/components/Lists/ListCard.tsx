@@ -20,7 +20,9 @@ function Tile({ item, size }: { item: SavedItem | undefined; size: number }): Re
     return item ? (
         <CategoryBadge category={getItemCategory(item)} size={size} />
     ) : (
-        <View style={[styles.emptyTile, { width: size, height: size, borderRadius: size * 0.27 }]}>{size === LARGE_TILE_SIZE && <Icon name="bookmark-outline" size={32} color="outline" />}</View>
+        <View style={[styles.emptyTile, { width: size, height: size, borderRadius: size * 0.27 }]}>
+            {size === LARGE_TILE_SIZE && <Icon name="bookmark-outline" size={32} color="outline" />}
+        </View>
     );
 }
 

@@ -24,7 +24,9 @@ function getView(items: readonly SavedItem[]): CameraTarget {
     if (items.length === 0) {
         return { bounds: FINLAND_BOUNDS };
     }
-    const [west, south, east, north] = getBounds(items.map(({ record }) => [record.lon, record.lat]));
+    const [west, south, east, north] = getBounds(
+        items.map(({ record }) => [record.lon, record.lat]),
+    );
     const margin = (east - west) * LABEL_MARGIN_RATIO;
     return { bounds: [west - margin, south, east + margin, north] };
 }

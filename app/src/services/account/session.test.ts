@@ -99,7 +99,8 @@ test('the token is renewed after a day, and not before', async () => {
 });
 
 test('a sign-out made offline is revoked on reconnect, after a restart too', async () => {
-    const { session, adapters, fakes, server, getLastAuthorization } = await createSignedInContext();
+    const { session, adapters, fakes, server, getLastAuthorization } =
+        await createSignedInContext();
     fakes.network.setValue(OFFLINE);
     await session.signOut();
     const restarted = createServices(adapters).session;

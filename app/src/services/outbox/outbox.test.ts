@@ -101,17 +101,20 @@ test.each([
     [404, 'not_found', 'not_found'],
     [429, 'rate_limited', null],
     [503, 'unavailable', null],
-])('an item answered with %i stays and does not block the next', async (status, code, errorCode) => {
-    const { outbox, server, reconnect } = await createOfflineContext();
-    server.handle(PUT_REVIEW, () => buildErrorResponse(status, code));
-    const id = await outbox.enqueue(REVIEW);
-    await outbox.enqueue(REPORT);
+])(
+    'an item answered with %i stays and does not block the next',
+    async (status, code, errorCode) => {
+        const { outbox, server, reconnect } = await createOfflineContext();
+        server.handle(PUT_REVIEW, () => buildErrorResponse(status, code));
+        const id = await outbox.enqueue(REVIEW);
+        await outbox.enqueue(REPORT);
 
-    reconnect();
-    await outbox.flush();
+        reconnect();
+        await outbox.flush();
 
-    expect(outbox.items.getValue()).toMatchObject([{ id, errorCode }]);
-});
+        expect(outbox.items.getValue()).toMatchObject([{ id, errorCode }]);
+    },
+);
 
 test('an item answered with 401 is sent after the next sign-in', async () => {
     const context = await createOfflineContext();

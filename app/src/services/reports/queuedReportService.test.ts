@@ -1,7 +1,11 @@
 import { createTestServices } from '../../../test/createTestServices';
 import { buildErrorResponse } from '../../../test/fakes/server';
 
-const SUBMISSION = { id: 'report-1', place: null, report: { type: 'closed', placeId: '1' } } as const;
+const SUBMISSION = {
+    id: 'report-1',
+    place: null,
+    report: { type: 'closed', placeId: '1' },
+} as const;
 
 // The confirmation timeout must not pass on a slow machine.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
