@@ -8,7 +8,7 @@ import {
     waitForMarkers,
     waitForStorage,
 } from '../support/map';
-import { expect, fetchJson } from '../support/phone';
+import { expect, fetchJson, waitForMapIdle } from '../support/phone';
 import { test } from './capture';
 
 const KUOPIO = { lat: 62.8924, lon: 27.677 };
@@ -93,6 +93,9 @@ test('map-first-launch', async ({ phone, capture }) => {
     await expect(phone.getText('Places not loaded')).toBeVisible({ timeout: 60_000 });
     await capture('failed');
     await phone.setConnection('airplane');
+    await phone.launch();
+    await expect(phone.getText('Places not loaded')).toBeVisible();
+    await waitForMapIdle(phone.page);
     await phone.getButton('List').click();
     await capture('offline');
 });

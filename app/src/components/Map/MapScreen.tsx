@@ -67,7 +67,7 @@ export function MapScreen(): ReactElement {
 
     function showBounds(bounds: Bounds): void {
         closeSheets();
-        mapRef.current?.moveTo({ bounds }, layouts.list.insets);
+        mapRef.current?.jumpTo({ bounds }, layouts.list.insets);
     }
 
     function keepInView(center: Position, nextSheetName: SheetName): void {
