@@ -23,7 +23,8 @@ const respondEmpty = () => new Response(null, { status: 204 });
 
 async function pressButton(name: string) {
     const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
+    // A handler's promise is not awaited: it can be waiting for a confirmation.
+    await act(async () => void fireEvent.press(button));
 }
 
 function createContextWithReview() {
