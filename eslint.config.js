@@ -14,7 +14,6 @@ const DEVICE_MODULES = [
     'expo-haptics',
     'expo-image-manipulator',
     'expo-image-picker',
-    'expo-keep-awake',
     'expo-linking',
     'expo-localization',
     'expo-location',
@@ -51,6 +50,8 @@ module.exports = defineConfig([
             ].map((rule) => [`import/${rule}`, 'off']),
         ),
     },
+    // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+    { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
     { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
     {
         files: ['**/*.{ts,tsx}'],

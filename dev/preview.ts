@@ -41,6 +41,11 @@ export function createPreview(apiUrl: string): Preview {
         ...tracking.adapters,
         ...offline.adapters,
         openDatabase,
+        // As if the user allowed everything there.
+        openSettings: async () => {
+            device.location.permission.setValue('granted');
+            tracking.adapters.locationTask.permission.setValue('granted');
+        },
     });
     return {
         services,

@@ -65,7 +65,6 @@ export function createDeviceStandIn(apiUrl: string): DeviceStandIn {
             openedUrls.push(url);
             console.info(`A phone would open ${url}`);
         },
-        openSettings: async () => location.permission.setValue('granted'),
     };
 
     const Controls: DeviceStandIn['Controls'] = ({ services }) => (

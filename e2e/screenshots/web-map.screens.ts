@@ -23,6 +23,9 @@ test('web-map', async ({ page }) => {
     for (const [index, [name, pagePath]] of Object.entries(paths).entries()) {
         await page.emulateMedia({ colorScheme: index % 2 === 0 ? 'light' : 'dark' });
         await page.goto(API_URL + pagePath, { waitUntil: 'networkidle' });
+        if (!pagePath.startsWith('/app/')) {
+            await page.getByText('Natural Earth').waitFor();
+        }
         await waitForMapIdle(page);
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'web-map', `${name}.png`) });
     }

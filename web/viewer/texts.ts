@@ -1,3 +1,5 @@
+import { formatCoordinates } from '@tuvalle/app/src/domain/geometry';
+
 import type { Messages } from './messages';
 import { getFix, type ShareView, type Status } from './share';
 
@@ -50,7 +52,7 @@ export function buildTexts(
         ...statusTexts,
         age: messages.updated.replace('{{age}}', formatAge(now - fix.timestamp, messages)),
         time: messages.recordedAt.replace('{{time}}', formatMoment(fix.timestamp, now, locale)),
-        coordinates: `${fix.lat.toFixed(5)}, ${fix.lon.toFixed(5)}`,
+        coordinates: formatCoordinates(fix),
         accuracyValue:
             accuracyM === null ? notKnown : `±${Math.ceil(accuracyM).toLocaleString(locale)} m`,
         batteryValue: batteryLevel?.toLocaleString(locale, { style: 'percent' }) ?? notKnown,

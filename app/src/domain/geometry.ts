@@ -77,3 +77,8 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
         second[1] <= first[3]
     );
 }
+
+/** Decimal degrees with a point in every language, so that other map apps accept a paste. */
+export function formatCoordinates({ lat, lon }: Position): string {
+    return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

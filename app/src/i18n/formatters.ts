@@ -76,8 +76,3 @@ export function createFormatters(i18n: I18n): Formatters {
         formatError: (error) => getErrorMessage(i18n, error),
     };
 }
-
-/** Decimal degrees with a point in every language, so that other map apps accept a paste. */
-export function formatCoordinates({ lat, lon }: Position): string {
-    return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Position } from '../../domain/geometry';
-import { formatCoordinates } from '../../i18n/formatters';
+import { formatCoordinates, type Position } from '../../domain/geometry';
 import { useGuestServices } from '../../providers/services';
 import { useToast } from '../../providers/toasts';
 import { useTextActions } from '../../providers/useTextActions';

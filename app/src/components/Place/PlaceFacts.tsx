@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category } from '../../api/types';
-import { getDistanceM } from '../../domain/geometry';
-import { formatCoordinates } from '../../i18n/formatters';
+import { formatCoordinates, getDistanceM } from '../../domain/geometry';
 import { useFormatters } from '../../providers/formatters';
 import { useTextActions } from '../../providers/useTextActions';
 import { ATTRIBUTE_ICONS } from '../ui/attributeIcons';

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Position } from '../../domain/geometry';
-import { formatCoordinates } from '../../i18n/formatters';
+import { formatCoordinates, type Position } from '../../domain/geometry';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

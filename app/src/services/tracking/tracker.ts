@@ -4,7 +4,12 @@ import { createObservable, type Observable } from '../observable';
 import type { LocationTaskOptions, TrackingAdapters } from './adapters';
 
 // Fixes arrive slightly early or late; an exact comparison would drop every other one.
-const INTERVAL_TOLERANCE = 0.8;
+const EARLY_FIX_SHARE = 0.2;
+const MAX_EARLY_FIX_MS = 5000;
+
+function getMinimumGapMs(intervalMs: number): number {
+    return intervalMs - Math.min(intervalMs * EARLY_FIX_SHARE, MAX_EARLY_FIX_MS);
+}
 
 export interface TrackingConsumer {
     /** Settles once the consumer has read its stored state. */
@@ -85,7 +90,7 @@ export function createTracker(dependencies: Dependencies): Tracker {
             const elapsedMs = Math.abs(
                 fix.timestamp - (deliveredTimestamps.get(name) ?? -Infinity),
             );
-            if (request && elapsedMs >= request.intervalMs * INTERVAL_TOLERANCE) {
+            if (request && elapsedMs >= getMinimumGapMs(request.intervalMs)) {
                 deliveredTimestamps.set(name, fix.timestamp);
                 await consumer.handleFix(fix).catch(console.warn);
             }
