@@ -86,7 +86,9 @@ test('scrolling loads results past the first page', async ({ phone }) => {
 
 test('a recent query survives a restart', async ({ phone }) => {
     await submitSearch(phone, 'bastu nära Åbo');
-    await getResults(phone).first().waitFor();
+    // The write is asynchronous, and a restart would interrupt it.
+    const readStoredQueries = () => window.preview.services.keyValues.getItem('recentQueries');
+    await expect.poll(() => phone.page.evaluate(readStoredQueries)).not.toBeNull();
 
     await phone.launch();
     await phone.openTab('Search');

@@ -9,9 +9,13 @@ test('search', async ({ phone, capture }) => {
     await capture('radius');
     await phone.page.getByRole('radio', { name: '10 km' }).click();
     await phone.getButton('Clear search').click();
+    await phone.getButton('Clear').waitFor();
     await capture('start');
     await phone.page.getByRole('searchbox').fill('pyhä');
-    await phone.getButton(/^Pyhä.*, /).first().waitFor();
+    await phone
+        .getButton(/^Pyhä.*, /)
+        .first()
+        .waitFor();
     await capture('suggestions');
 });
 

@@ -27,13 +27,16 @@ export function SearchStart({ onSubmit, onBrowseFilters }: SearchStartProps): Re
     const showToast = useToast();
     const isOnline = useIsOnline();
     const hasFilters = useAppSelector((state) => countActiveFilters(state.filters) > 0);
-    const [recentQueries, setRecentQueries] = useRecentQueries();
+    const [recentQueries, updateRecentQueries] = useRecentQueries();
 
     function clearRecentQueries(): void {
-        setRecentQueries([]);
+        updateRecentQueries(() => []);
         showToast({
             message: t('recent.cleared'),
-            action: { label: t('common:undo'), onPress: () => setRecentQueries(recentQueries) },
+            action: {
+                label: t('common:undo'),
+                onPress: () => updateRecentQueries(() => recentQueries),
+            },
         });
     }
 

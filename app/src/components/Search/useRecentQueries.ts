@@ -7,20 +7,29 @@ import {
     writeRecentQueries,
 } from '../../services/search/recentQueries';
 
-const QUERY_KEY = ['recentQueries'];
+type UpdateRecentQueries = (update: (queries: RecentQuery[]) => RecentQuery[]) => void;
 
-export function useRecentQueries(): [RecentQuery[], (queries: RecentQuery[]) => void] {
+export function useRecentQueries(): [RecentQuery[], UpdateRecentQueries] {
     const { keyValues } = useGuestServices();
     const client = useQueryClient();
-    const { data = [] } = useQuery({
-        queryKey: QUERY_KEY,
+    const options = {
+        queryKey: ['recentQueries'],
         queryFn: () => readRecentQueries(keyValues),
-    });
+        staleTime: Infinity,
+    };
+    const { data = [] } = useQuery(options);
 
-    function setRecentQueries(queries: RecentQuery[]): void {
-        client.setQueryData(QUERY_KEY, queries);
-        writeRecentQueries(keyValues, queries).catch(console.warn);
-    }
+    // Waits for the stored list, which a query submitted right after launch would overwrite.
+    const updateRecentQueries: UpdateRecentQueries = (update) => {
+        client
+            .ensureQueryData(options)
+            .then((storedQueries) => {
+                const queries = update(storedQueries);
+                client.setQueryData(options.queryKey, queries);
+                return writeRecentQueries(keyValues, queries);
+            })
+            .catch(console.warn);
+    };
 
-    return [data, setRecentQueries];
+    return [data, updateRecentQueries];
 }

@@ -56,7 +56,7 @@ export function useSearch(): SearchControls {
     const { store, getTime } = services;
     const { t } = useTranslation('search');
     const { fix, locate } = useUserLocation();
-    const [recentQueries, setRecentQueries] = useRecentQueries();
+    const [recentQueries, updateRecentQueries] = useRecentQueries();
     const [search, setSearch] = useState<Search | null>(null);
 
     function getSortOrigin(): SortOrigin {
@@ -96,8 +96,8 @@ export function useSearch(): SearchControls {
         mutation.mutate(text, {
             onSuccess: (result) => {
                 const parsedFilters = getRepeatableFilters(result);
-                setRecentQueries(
-                    addRecentQuery(recentQueries, { text, parsedFilters, at: getTime() }),
+                updateRecentQueries((queries) =>
+                    addRecentQuery(queries, { text, parsedFilters, at: getTime() }),
                 );
                 store.dispatch(updateFilters(result.filters ?? {}));
                 if (location) {
