@@ -33,6 +33,7 @@ async function confirmSelection(phone: Phone, name: string) {
     await phone.page.getByRole('textbox', { name: 'Name' }).fill(name);
     await phone.getButton('Download').click();
     await expect(getAreaCard(phone, name)).toContainText('Ready');
+    expect(await phone.getText('is ready for offline use').count()).toBe(0);
 }
 
 test('spec check 6: a downloaded area opens after a restart in airplane mode', async ({

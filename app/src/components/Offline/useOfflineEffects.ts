@@ -1,3 +1,4 @@
+import { findFocusedRoute, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useAreaSynchronization } from './useAreas';
 export function useOfflineEffects(): void {
     const { offlineAreas, playHaptic } = useServices();
     const { t } = useTranslation('offline');
+    const navigation = useNavigation();
     const showToast = useToast();
     const queryClient = useQueryClient();
     const isOnline = useIsOnline();
@@ -29,7 +31,11 @@ export function useOfflineEffects(): void {
 
     const announceReady = useEffectEvent(({ name }: OfflineArea) => {
         playHaptic('success');
-        showToast({ message: t('readyToast', { name }) });
+        // On the Offline tab the card says it, and a toast would cover Add area.
+        const state = navigation.getState();
+        if (!state || findFocusedRoute(state)?.name !== 'Offline') {
+            showToast({ message: t('readyToast', { name }) });
+        }
     });
     useEffect(() => {
         let downloadingId: string | undefined;
