@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { test as phoneTest, waitForMapIdle } from '../support/phone';
@@ -9,15 +9,23 @@ import { test as phoneTest, waitForMapIdle } from '../support/phone';
 export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/screenshots');
 const LAYOUT_SETTLE_MS = 600;
 
+const NOTCH_INSETS = { top: 47, bottom: 34 };
+const STATUS_BAR_INSETS = { top: 20, bottom: 0 };
+
 const VARIANTS = [
-    { language: 'en', appearance: 'light', width: 390, height: 844 },
-    { language: 'fi', appearance: 'dark', width: 390, height: 844 },
-    { language: 'sv', appearance: 'light', width: 320, height: 640 },
+    { language: 'en', appearance: 'light', width: 390, height: 844, insets: NOTCH_INSETS },
+    { language: 'fi', appearance: 'dark', width: 390, height: 844, insets: NOTCH_INSETS },
+    { language: 'sv', appearance: 'light', width: 320, height: 640, insets: STATUS_BAR_INSETS },
 ] as const;
 
 type Variant = (typeof VARIANTS)[number];
 
-async function applyVariant(page: Page, { width, height, ...payload }: Variant) {
+async function applyVariant(
+    page: Page,
+    devTools: CDPSession,
+    { width, height, insets, ...payload }: Variant,
+) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await page.evaluate(
         (payload) =>
@@ -59,16 +67,18 @@ async function writeContactSheet(page: Page, name: string, pictures: Picture[]) 
 export const test = phoneTest.extend<{ capture: (name: string) => Promise<void> }>({
     capture: async ({ phone: { page } }, provide, { title }) => {
         const pictures: Picture[] = [];
+        const devTools = await page.context().newCDPSession(page);
+        await applyVariant(page, devTools, VARIANTS[0]);
         mkdirSync(path.join(OUTPUT_DIRECTORY, title), { recursive: true });
         await provide(async (name) => {
             for (const variant of VARIANTS) {
-                await applyVariant(page, variant);
+                await applyVariant(page, devTools, variant);
                 const caption = `${name}-${variant.language}`;
                 const png = await page.screenshot();
                 writeFileSync(path.join(OUTPUT_DIRECTORY, title, `${caption}.png`), png);
                 pictures.push({ caption, png });
             }
-            await applyVariant(page, VARIANTS[0]);
+            await applyVariant(page, devTools, VARIANTS[0]);
         });
         await writeContactSheet(page, title, pictures);
     },

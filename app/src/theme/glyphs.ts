@@ -15,8 +15,8 @@ function drawDisc(x: number, y: number, radius: number): string {
 
 export const CATEGORY_GLYPHS: Record<Category, Glyph> = {
     lean_to: {
-        stroke: 'M2.5 8.2 7 5l14.5 7.5M6.5 6v13M3 19h18',
-        fill: 'M11.5 10.2l8 4.1v1.2h-8zM11.5 16.5h8V19h-8z',
+        stroke: 'M2.5 9.5 7.5 5l14 11M7.5 5.5v14M3 19.5h18',
+        fill: 'M11 11.3 19.5 18v1.5H11z',
     },
     kota: {
         stroke: 'M9.8 2.5 12 6.5l2.2-4',
