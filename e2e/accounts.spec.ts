@@ -53,6 +53,8 @@ test('Undo puts a removed place back in its list', async ({ phone }) => {
 test('a revoked session opens Sign-in and loses no list', async ({ phone }) => {
     const { email, uid } = await signIn(phone);
     await createList(phone, 'Autumn', []);
+    // The app is closed first, so that it gets its 401 after the restart.
+    await phone.page.goto('about:blank');
     runSql(`DELETE FROM user_sessions WHERE user_id = '${uid}'`);
 
     await phone.launch();

@@ -57,6 +57,8 @@ test('account-profile', async ({ phone, capture }) => {
     await capture('profile');
     await phone.getButton('Data and credits').click();
     await capture('credits');
+    // The app is closed first, so that it gets its 401 after the restart.
+    await phone.page.goto('about:blank');
     runSql(`DELETE FROM user_sessions WHERE user_id = '${uid}'`);
     await phone.launch();
     await phone.getButton('Back').click();

@@ -84,7 +84,7 @@ def test_mid_grey_stays_mid_grey_in_any_mode(mode, color, image_format):
 def test_corrupt_file_is_either_encoded_or_refused_with_a_4xx(image_format, changes):
     content = bytearray(encode_image(image_format=image_format, exif=build_exif(6)))
     for index, value in changes.items():
-        content[index] = value
+        content[index % len(content)] = value
 
     try:
         outcome = reencode(bytes(content)).format

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, insert, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, exists, func, insert, select
 from sqlalchemy.orm import Session, aliased, joinedload
 
 from tuvalle.accounts.content import require_below_limit, select_merged_ids
@@ -27,26 +27,28 @@ MODELS: dict[ItemType, type[Place | Route]] = {ItemType.PLACE: Place, ItemType.R
 ID_COLUMNS = {Place: ListItem.place_id, Route: ListItem.route_id}
 
 
-def load_saved_records(
-    session: Session, model: type[RecordT], list_id: UUID
-) -> dict[RecordT, datetime]:
-    """Return when each record was added. A merged record is replaced; a hidden one is left out."""
+def build_saved_records_query(model: type[RecordT]) -> Select[RecordT, datetime]:
+    """Select a list's records with `added_at`. A merged one is replaced; a hidden one left out."""
     saved = aliased(model)
-    rows = session.execute(
+    return (
         select(model, ListItem.added_at)
         .select_from(ListItem)
         .join(saved, saved.id == ID_COLUMNS[model])
         .join(model, model.id == func.coalesce(saved.merged_into_id, saved.id))
-        .where(ListItem.list_id == list_id, ~model.hidden)
+        .where(ListItem.list_id == bindparam("list_id"), ~model.hidden)
         .order_by(ListItem.added_at)
         .options(joinedload(model.provider))
     )
-    return dict(rows.all())
+
+
+# Built once, because building these takes longer than running them.
+SELECT_SAVED_PLACES = build_saved_records_query(Place)
+SELECT_SAVED_ROUTES = build_saved_records_query(Route)
 
 
 def load_items(session: Session, list_id: UUID) -> list[ListItemOutput]:
-    places = load_saved_records(session, Place, list_id)
-    routes = load_saved_records(session, Route, list_id)
+    places = dict(session.execute(SELECT_SAVED_PLACES, {"list_id": list_id}).all())
+    routes = dict(session.execute(SELECT_SAVED_ROUTES, {"list_id": list_id}).all())
     records: Sequence[PlaceDetail | RouteSummary] = [
         *serialize_places(session, list(places), PlaceDetail),
         *(RouteSummary.model_validate(route) for route in routes),

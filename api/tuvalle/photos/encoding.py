@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 from io import BytesIO
+from math import ceil
 from typing import BinaryIO, NamedTuple
 
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
@@ -16,7 +17,12 @@ THUMBNAIL_SIDE_PX = 480
 JPEG_QUALITY = 85
 # A baseline JPEG is scaled down as it is decoded. Any other image is decoded at its full size.
 MAX_BASELINE_JPEG_PIXELS = 52_000_000
-MAX_OTHER_PIXELS = 17_000_000
+MAX_OTHER_PIXELS = 13_000_000
+# The WebP decoder holds several copies of the pixels.
+MAX_WEBP_PIXELS = 5_000_000
+# Lets a camera's 4000 px JPEG be decoded at half size, in a quarter of the memory. The 2% that is
+# then missing from 2048 px is interpolated.
+MIN_DRAFT_RATIO = 0.97
 
 
 class EncodedPhoto(NamedTuple):
@@ -25,9 +31,14 @@ class EncodedPhoto(NamedTuple):
     jpegs: dict[PhotoVariant, bytes]
 
 
+def get_max_pixels(image: Image.Image) -> int:
+    if isinstance(image, JpegImageFile) and not image.info.get("progressive"):
+        return MAX_BASELINE_JPEG_PIXELS
+    return MAX_WEBP_PIXELS if image.format == "WEBP" else MAX_OTHER_PIXELS
+
+
 def require_decodable_size(image: Image.Image) -> None:
-    is_baseline_jpeg = isinstance(image, JpegImageFile) and not image.info.get("progressive")
-    max_pixels = MAX_BASELINE_JPEG_PIXELS if is_baseline_jpeg else MAX_OTHER_PIXELS
+    max_pixels = get_max_pixels(image)
     if image.width * image.height > max_pixels:
         raise Image.DecompressionBombError(
             f"{image.width}x{image.height} exceeds the limit of {max_pixels} pixels"
@@ -38,7 +49,7 @@ def decode_upright(image: Image.Image) -> Image.Image:
     """Return a new RGB image within `MAX_SIDE_PX`, with white behind any transparency."""
     scale = min(1, MAX_SIDE_PX / max(image.size))
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
-    image.draft(None, size)
+    image.draft(None, (ceil(size[0] * MIN_DRAFT_RATIO), ceil(size[1] * MIN_DRAFT_RATIO)))
     image.load()
     orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
 
@@ -47,12 +58,15 @@ def decode_upright(image: Image.Image) -> Image.Image:
         image = image.point(lambda value: value / 256)
     mode = "RGBA" if image.has_transparency_data else "RGB"
     resized = (image if image.mode == mode else image.convert(mode)).resize(size)
+    image.close()
 
     # Only pixels are pasted, so no EXIF, XMP, ICC profile or comment carries over.
     canvas = Image.new("RGB", size, "white")
     canvas.paste(resized, mask=resized if mode == "RGBA" else None)
+    resized.close()
     canvas.getexif()[ExifTags.Base.Orientation] = orientation
-    return ImageOps.exif_transpose(canvas)
+    ImageOps.exif_transpose(canvas, in_place=True)
+    return canvas
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

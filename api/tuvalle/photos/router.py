@@ -24,7 +24,7 @@ router = APIRouter(tags=["photos"])
 # One file, with room for the multipart framing.
 MAX_BODY_BYTES = service.MAX_FILE_BYTES + 64 * 1024
 UPLOADS_PER_USER = RateLimit("uploads_per_user", 200, timedelta(hours=1))
-# Bounds the memory of decoding. An upload that waits here holds no thread and no connection.
+# An upload that waits here holds no thread and no connection, so it delays no other request.
 UPLOAD_CAPACITY = CapacityLimiter(2)
 # Private, so that no shared cache serves a photo after it is hidden or deleted.
 FILE_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}

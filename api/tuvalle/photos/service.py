@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from http import HTTPStatus
 from pathlib import Path
 from uuid import UUID
@@ -27,6 +28,9 @@ from tuvalle.settings import Settings
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PHOTOS_PER_USER = 1000
 MAX_PHOTOS_PER_USER_AND_PLACE = 20
+
+# Always the same thread: the allocator keeps the freed pixel buffers of each thread that decodes.
+ENCODER = ThreadPoolExecutor(1, "photo-encoder")
 
 SELECT_PHOTOS = select(Photo).options(joinedload(Photo.author))
 
@@ -96,7 +100,7 @@ def add_photo(
             f"file exceeds {MAX_FILE_BYTES} bytes",
         )
     require_photo_quota(session, author, place_id)
-    encoded = encode_photo(file.file)
+    encoded = ENCODER.submit(encode_photo, file.file).result()
     storage_key = storage.build_storage_key(author.id, photo_id)
     insert_with_client_id(
         session,

@@ -6,7 +6,7 @@ They are aggregated on each read, so no write, concurrent or by hand, can leave 
 from collections.abc import Collection
 from typing import NamedTuple
 
-from sqlalchemy import Subquery, exists, func, literal_column, select
+from sqlalchemy import ARRAY, Integer, Subquery, bindparam, exists, func, literal_column, select
 from sqlalchemy.orm import Session, aliased
 
 from tuvalle.places.models import Place
@@ -44,14 +44,14 @@ def build_listed_reviews() -> Subquery:
 
 
 LISTED_REVIEWS = build_listed_reviews()
+SELECT_RATINGS = (
+    select(LISTED_REVIEWS.c.place_id, func.avg(LISTED_REVIEWS.c.stars), func.count())
+    .where(LISTED_REVIEWS.c.place_id == func.any(bindparam("place_ids", type_=ARRAY(Integer))))
+    .group_by(LISTED_REVIEWS.c.place_id)
+)
 
 
 def load_ratings(session: Session, place_ids: Collection[int]) -> dict[int, Rating]:
     """Return the rating of each of `place_ids` that has a visible review."""
-    reviews = LISTED_REVIEWS.c
-    rows = session.execute(
-        select(reviews.place_id, func.avg(reviews.stars), func.count())
-        .where(reviews.place_id == func.any(list(place_ids)))
-        .group_by(reviews.place_id)
-    )
+    rows = session.execute(SELECT_RATINGS, {"place_ids": list(place_ids)})
     return {place_id: Rating(float(average), count) for place_id, average, count in rows}

@@ -23,7 +23,7 @@ def list_reviews(session: Session, place_id: int, query: PageQuery) -> ReviewPag
     count_rows = session.execute(
         select(listed.stars, func.count()).where(listed.place_id == place_id).group_by(listed.stars)
     )
-    count_by_stars = dict(count_rows.all())
+    count_by_stars: dict[int, int] = dict(count_rows.all())
     page_ids = (
         select(listed.id)
         .where(listed.place_id == place_id)
