@@ -14,6 +14,7 @@ const DEVICE_MODULES = [
     'expo-haptics',
     'expo-image-manipulator',
     'expo-image-picker',
+    'expo-keep-awake',
     'expo-linking',
     'expo-localization',
     'expo-location',

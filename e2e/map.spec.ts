@@ -158,3 +158,37 @@ test('Locate me explains a denied permission', async ({ phone }) => {
     await expect(phone.getText('Tuvalle cannot see where you are')).toBeVisible();
     await expect(phone.getButton('Open Settings')).toBeVisible();
 });
+
+test('scrolling the list loads names past its first page', async ({ phone }) => {
+    const { items } = await fetchJson<Page<PlaceSummary>>(
+        `/places?category=sauna&origin=${KUOPIO.lat},${KUOPIO.lon}&limit=1&cursor=70`,
+    );
+    await phone.setLocationPermission('granted');
+    await phone.launch();
+    await setFilters(phone, { categories: ['sauna'] });
+    await waitForMarkers(phone);
+    await phone.getButton('List').click();
+    await phone.expandSheet();
+
+    await expect(async () => {
+        await phone.page.mouse.move(195, 500);
+        await phone.page.mouse.wheel(0, 500);
+        await expect(phone.getText(items[0].name).first()).toBeAttached({ timeout: 700 });
+    }).toPass({ timeout: 60_000 });
+});
+
+test("a route's line opens Route detail", async ({ phone }) => {
+    const [name, lat, lon] = runSql(`
+        SELECT name, ST_Y(point), ST_X(point)
+        FROM routes, ST_LineInterpolatePoint(ST_GeometryN(geometry, 1), 0.25) AS point
+        WHERE type = 'bike' AND lat > 67 AND length_m > 5000 ORDER BY id LIMIT 1`).split('|');
+    const position = { lat: Number(lat), lon: Number(lon) };
+    await waitForMarkers(phone);
+    await setFilters(phone, { routeTypes: ['bike'] });
+    await showArea(phone, position, 500);
+
+    await expect(async () => {
+        await tapMap(phone, position);
+        await expect(phone.page.getByRole('heading', { name })).toBeVisible({ timeout: 5000 });
+    }).toPass({ timeout: 60_000 });
+});

@@ -4,6 +4,7 @@ import { API_URL } from './support/environment';
 import { showArea, tapMap, waitForMarkers, waitForStorage } from './support/map';
 import {
     addArea,
+    downloadArea,
     dragPointer,
     findHikingRoute,
     findLeanTo,
@@ -134,4 +135,34 @@ test('the frame can be drawn and resized, and mobile data asks first', async ({ 
 
     await phone.getButton('Continue').click();
     await expect(phone.getText('Download on mobile data?')).toBeVisible();
+});
+
+test('an area goes stale after 30 days, and Update makes it ready again', async ({ phone }) => {
+    await signIn(phone);
+    await downloadArea(phone, 'Puijo', KUOPIO, 3000);
+    await waitForStorage(phone);
+    await phone.page.clock.setSystemTime(Date.now() + 31 * 24 * 60 * 60 * 1000);
+    await phone.launch();
+    await phone.openTab('Offline');
+    await expect(getAreaCard(phone, 'Puijo')).toContainText('Usable · update available');
+
+    await phone.getButton('Update').click();
+
+    await expect(getAreaCard(phone, 'Puijo')).toContainText('Ready');
+});
+
+test('an area can be renamed and deleted from its menu', async ({ phone }) => {
+    await signIn(phone);
+    await downloadArea(phone, 'Puijo', KUOPIO, 3000);
+
+    await phone.getButton('Options for Puijo').click();
+    await phone.getButton('Rename').click();
+    await phone.page.getByRole('textbox', { name: 'Name' }).fill('Home');
+    await phone.getButton('Save').click();
+    await phone.getButton('Options for Home').click();
+    await phone.getButton('Delete').click();
+    await expect(phone.getText('Delete Home?')).toBeVisible();
+    await phone.getButton('Delete').click();
+
+    await expect(phone.getText('Take the map with you')).toBeVisible();
 });

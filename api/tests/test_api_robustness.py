@@ -71,7 +71,7 @@ def draw_request(data, path, operation, texts):
             sections[parameter["in"]][parameter["name"]] = data.draw(values)
     body_content = operation.get("requestBody", {}).get("content", {}).get("application/json")
     if body_content:
-        sections["body"] = data.draw(build_plausible_values(body_content["schema"], texts))
+        sections["body"] = data.draw(build_plausible_values(body_content["schema"], texts)) or {}
 
     targets = [
         (parameter["in"], parameter["name"]) for parameter in operation.get("parameters", [])

@@ -1,5 +1,6 @@
 import { offlineManager } from '@rnmapbox/maps';
 import { Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { OfflineAdapters } from '../services/offline/offlineServices';
 import { initializeMapbox, MAPBOX_STYLE_URL } from './mapbox';
@@ -13,5 +14,9 @@ export function createOfflineAdapters(): OfflineAdapters {
             initialize: initializeMapbox,
         }),
         getFreeDiskBytes: () => Paths.availableDiskSpace,
+        setScreenKeptAwake: (isKeptAwake) =>
+            void (isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(
+                console.warn,
+            ),
     };
 }

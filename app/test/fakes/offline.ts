@@ -7,7 +7,10 @@ import type { TileRegions } from './mapboxOfflineModule';
 export function createFakeOfflineAdapters(regions?: MutableObservable<TileRegions>) {
     const mapbox = createFakeOfflineManager(regions);
     const freeDiskBytes = createObservable(32e9);
+    const isScreenKeptAwake = createObservable(false);
     return {
+        isScreenKeptAwake,
+        setScreenKeptAwake: isScreenKeptAwake.setValue,
         mapbox,
         freeDiskBytes,
         getFreeDiskBytes: freeDiskBytes.getValue,

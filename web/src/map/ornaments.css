@@ -12,7 +12,7 @@
 .tuvalle-map .maplibregl-ctrl-bottom-left .maplibregl-ctrl {
     margin: 0 0 6px 12px;
     font:
-        11px/16px DMSans-Medium,
+        10px/16px DMSans-Medium,
         sans-serif;
     color: #264653;
 }

@@ -69,7 +69,7 @@ export function AttributeTiles({ place }: { place: PlacePreview }): ReactElement
             {renderTile('dogsAllowed', permission)}
             {renderTile('wheelchair', yesNo)}
             <Tile
-                icon={ATTRIBUTE_ICONS.free}
+                icon={place.free ? ATTRIBUTE_ICONS.free : 'currency-eur'}
                 label={t('place:cost')}
                 value={isCostOnlyInText ? false : place.free}
                 answers={[t('place:free'), t(isCostOnlyInText ? 'place:seeBelow' : 'place:paid')]}

@@ -34,7 +34,7 @@ export function PlaceFacts({ place }: { place: PlacePreview }): ReactElement {
                     <ListRow icon="key-variant" title={keysInfo} subtitle={t('keyTitle')} />
                 ) : null}
                 {costInfo ? (
-                    <ListRow icon={ATTRIBUTE_ICONS.free} title={costInfo} subtitle={t('cost')} />
+                    <ListRow icon="currency-eur" title={costInfo} subtitle={t('cost')} />
                 ) : null}
                 {roadEndDistanceM !== null && (
                     <ListRow

@@ -52,7 +52,7 @@ export const place = defineMessages({
         sampleMessage: 'Tämä kohde on keksitty. Älä lähde sinne.',
         wildfire:
             'Avotulen teko on kielletty maastopalovaroituksen aikana. Tarkista varoitukset ennen kuin sytytät.',
-        roadEnd: 'Tie päättyy {{distance}}:n päähän',
+        roadEnd: 'Tien päästä {{distance}}',
         roadEndHint: 'Ajo-ohjeet vievät sinne, loput kävellen',
         nearWater: 'Enintään 200 m järvestä tai merestä',
         coordinates: 'Koordinaatit (WGS84)',
@@ -62,7 +62,7 @@ export const place = defineMessages({
         reportHint: 'Onko tiedoissa virhe tai kohde suljettu?',
     },
     sv: {
-        directions: 'Vägbeskrivning',
+        directions: 'Hitta hit',
         allowed: 'Tillåtet',
         notAllowed: 'Inte tillåtet',
         cost: 'Kostnad',

@@ -32,6 +32,17 @@ describe('a first download', () => {
         expect(countContentRequests()).toBe(1);
     });
 
+    test('keeps the screen awake until it ends', async () => {
+        await phone.addArea();
+        await phone.advanceTiles(50);
+        expect(phone.fakes.isScreenKeptAwake.getValue()).toBe(true);
+
+        await phone.advanceTiles(50);
+        await phone.waitForStatus('ready');
+
+        expect(phone.fakes.isScreenKeptAwake.getValue()).toBe(false);
+    });
+
     test('waits for the download before it', async () => {
         await phone.addArea('a');
         await phone.addArea('b');

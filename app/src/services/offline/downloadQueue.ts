@@ -29,7 +29,7 @@ export function createDownloadQueue(
     registry: AreaRegistry,
     onDownloadEnd: (id: string) => void,
 ): DownloadQueue {
-    const { network, session, getFreeDiskBytes, getTime } = dependencies;
+    const { network, session, getFreeDiskBytes, getTime, setScreenKeptAwake } = dependencies;
     let active: ActiveDownload | null = null;
 
     /** Returns why `area` must not go on downloading, or null. */
@@ -69,6 +69,7 @@ export function createDownloadQueue(
     }
 
     async function runDownload(area: OfflineArea, download: ActiveDownload): Promise<void> {
+        setScreenKeptAwake(true);
         try {
             await registry.updateDownload(area.id, { state: 'downloading' });
             await downloadArea(dependencies, registry, area, download.controller.signal);
@@ -81,6 +82,7 @@ export function createDownloadQueue(
                 .updateDownload(area.id, { state: 'failed', failureReason })
                 .catch(console.warn);
         }
+        setScreenKeptAwake(false);
         active = null;
         onDownloadEnd(area.id);
         reviewQueue();

@@ -12,6 +12,8 @@ import type { TilePacks } from './tilePacks';
 export interface OfflineAdapters {
     tilePacks: TilePacks;
     getFreeDiskBytes: () => number;
+    /** A locked phone suspends the app, and its download with it. */
+    setScreenKeptAwake: (isKeptAwake: boolean) => void;
 }
 
 export interface OfflineDependencies extends CoreServices, AccountServices, OfflineAdapters {
