@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -96,4 +97,7 @@ def create_production_app() -> FastAPI:
     """The factory that each `tuvalle serve` worker calls."""
     configure_logging()
     settings = Settings()
-    return create_app(settings, SmtpMailer(settings))
+    app = create_app(settings, SmtpMailer(settings))
+    # Garbage collections then skip the imported modules, which would pause a request.
+    gc.freeze()
+    return app

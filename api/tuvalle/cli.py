@@ -1,9 +1,11 @@
 """The `tuvalle` command."""
 
+import os
+import sys
+from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from psycopg.errors import InsufficientPrivilege
 from sqlalchemy.exc import ProgrammingError
 
@@ -18,6 +20,20 @@ from tuvalle.importers import commands as importer_commands
 from tuvalle.migrations.runner import migrate_database
 from tuvalle.search import commands as search_commands
 from tuvalle.settings import Settings
+
+UVICORN_OPTIONS = (
+    "--factory",
+    "tuvalle.app:create_production_app",
+    f"--app-dir={Path(__file__).parent.parent}",
+    # At the info level uvicorn logs request and WebSocket paths, which hold share tokens.
+    "--log-level=warning",
+    "--no-access-log",
+    # A busy worker is slow to answer the supervisor, and the default of 5 s would kill it.
+    "--timeout-worker-healthcheck=30",
+    "--ws-max-size=1024",
+    # Messages are 150 bytes, so a compression context per viewer would only cost memory.
+    "--ws-per-message-deflate=false",
+)
 
 # Local variables hold the database password, so tracebacks stay plain.
 cli = typer.Typer(
@@ -58,18 +74,6 @@ def run_serve(
     load_settings(Settings)
     connect_migrated_database().dispose()
     typer.echo(f"Serving on http://{host}:{port}")
-    uvicorn.run(
-        "tuvalle.app:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        # At the info level uvicorn logs request and WebSocket paths, which hold share tokens.
-        log_level="warning",
-        access_log=False,
-        # A busy worker is slow to answer the supervisor, and the default of 5 s would kill it.
-        timeout_worker_healthcheck=30,
-        ws_max_size=1024,
-        # Messages are 150 bytes, so a compression context per viewer would only cost memory.
-        ws_per_message_deflate=False,
-    )
+    options = [f"--host={host}", f"--port={port}", f"--workers={workers}", *UVICORN_OPTIONS]
+    # Replacing this process keeps GDAL and the importers, 45 MB, out of every worker.
+    os.execv(sys.executable, [sys.executable, "-P", "-m", "uvicorn", *options])

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
 // Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 64;
 
 /** Shows the newest toast of `useToast`. */
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
