@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Packages that ship only ES modules, which Jest must transform too.
@@ -20,6 +22,10 @@ function createProject(platform, testMatch) {
 
 module.exports = {
     testTimeout: 60_000,
+    // On two cores the default is a single worker.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
+    // The services' retry timers run for the life of the app, and so outlive a test.
+    forceExit: true,
     projects: [
         createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
         // Only components and adapters can differ by platform.
