@@ -19,10 +19,6 @@ function requireProductionSettings(): void {
     }
 }
 
-if (process.env.NODE_ENV === 'production' || process.env.EAS_BUILD_PROFILE === 'production') {
-    requireProductionSettings();
-}
-
 const config: ExpoConfig = {
     name: 'Tuvalle',
     slug: 'tuvalle',
@@ -96,4 +92,10 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+// A function, because Expo loads this module once, before it has set NODE_ENV.
+export default function getConfig(): ExpoConfig {
+    if (process.env.NODE_ENV === 'production' || process.env.EAS_BUILD_PROFILE === 'production') {
+        requireProductionSettings();
+    }
+    return config;
+}
