@@ -1,6 +1,11 @@
+import subprocess
+
+import psycopg
 from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
 
+from dev.databases import create_empty_database
+from tests.support.records import insert_place, insert_route
 from tuvalle.database import Base
 from tuvalle.migrations.runner import is_migrated, migrate_database
 
@@ -25,3 +30,14 @@ def test_migrating_again_is_harmless(engine):
     migrate_database(engine)
 
     assert is_migrated(engine)
+
+
+def test_backup_restores_without_errors(session, database_url):
+    insert_place(session, name="Pilpan laavu")
+    insert_route(session)
+    dump = subprocess.check_output(["pg_dump", "--format=custom", database_url])
+
+    with create_empty_database() as restored_url:
+        subprocess.run(["pg_restore", "--no-owner", "-d", restored_url], input=dump, check=True)
+        with psycopg.connect(restored_url) as connection:
+            assert connection.execute("SELECT name FROM places").fetchall() == [("Pilpan laavu",)]

@@ -1,4 +1,6 @@
 import re
+import ssl
+import subprocess
 from base64 import b64encode
 
 import pytest
@@ -74,4 +76,31 @@ def test_nothing_is_sent_when_the_server_offers_no_tls(client, settings, smtp_se
     settings.smtp_security = security
 
     assert request_code(client).status_code == 502
+    assert smtp_server.messages == []
+
+
+@pytest.fixture
+def certificate_path(smtp_server, settings, mailer, tmp_path):
+    """Makes the SMTP server offer STARTTLS with a self-signed certificate."""
+    certificate_path, key_path = tmp_path / "certificate.pem", tmp_path / "key.pem"
+    options = "req -x509 -newkey ed25519 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1"
+    paths = ["-out", certificate_path, "-keyout", key_path]
+    subprocess.run(["openssl", *options.split(), *paths], check=True, capture_output=True)
+    smtp_server.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    smtp_server.tls_context.load_cert_chain(certificate_path, key_path)
+    smtp_server.replies |= {"EHLO": "250-loopback\r\n250 STARTTLS", "STARTTLS": "220 Ready"}
+    settings.smtp_security = "starttls"
+    return certificate_path
+
+
+def test_code_is_delivered_over_starttls(client, mailer, smtp_server, certificate_path):
+    mailer.tls_context.load_verify_locations(certificate_path)
+
+    request_code(client)
+
+    assert submit_first_code(client, smtp_server).status_code == 200
+
+
+def test_code_is_not_sent_to_an_untrusted_certificate(client, smtp_server, certificate_path):
+    assert request_code(client).json()["code"] == "mail_failed"
     assert smtp_server.messages == []

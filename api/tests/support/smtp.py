@@ -9,11 +9,11 @@ from threading import Thread
 class SmtpHandler(socketserver.StreamRequestHandler):
     def handle(self):
         self.wfile.write(b"220 loopback\r\n")
-        with suppress(ConnectionError):
+        with suppress(OSError):
             self.answer_commands()
 
     def answer_commands(self):
-        for line in self.rfile:
+        while line := self.rfile.readline():
             command = line.decode(errors="replace").strip()
             self.server.commands.append(command)
             verb = command.partition(" ")[0].upper()
@@ -22,6 +22,9 @@ class SmtpHandler(socketserver.StreamRequestHandler):
                 content = b"".join(iter(self.rfile.readline, b".\r\n"))
                 self.server.messages.append(message_from_bytes(content, policy=policy.default))
             self.wfile.write(self.server.replies.get(verb, "250 OK").encode() + b"\r\n")
+            if verb == "STARTTLS" and self.server.tls_context:
+                self.request = self.server.tls_context.wrap_socket(self.request, server_side=True)
+                self.setup()
 
 
 @contextmanager
@@ -29,6 +32,7 @@ def run_smtp_server():
     """Set `replies[verb]` on the server to change its answer to a command."""
     with socketserver.TCPServer(("127.0.0.1", 0), SmtpHandler) as server:
         server.commands, server.messages = [], []
+        server.tls_context = None
         server.replies = {
             "EHLO": "250-loopback\r\n250 AUTH PLAIN",
             "AUTH": "235 Accepted",

@@ -81,7 +81,8 @@ def create_correction_triggers() -> None:
 
         -- Triggers fire in name order, so record_correction sees these changes.
         CREATE TRIGGER measure_corrected_route BEFORE UPDATE OF geometry ON routes
-        FOR EACH ROW WHEN (NOT is_importing() AND OLD.geometry IS DISTINCT FROM NEW.geometry)
+        -- Bytes are compared because pg_restore cannot resolve PostGIS's operator here.
+        FOR EACH ROW WHEN (NOT is_importing() AND OLD.geometry::bytea <> NEW.geometry::bytea)
         EXECUTE FUNCTION measure_corrected_route();
     """)
 
