@@ -24,7 +24,7 @@ delete document.body.dataset.share;
 document.body.innerHTML = MARKUP;
 const showOnMap = createLazyMap(() => MESSAGES[language].map);
 
-function render(): void {
+function renderPage(): void {
     const now = Date.now() + clockOffsetMs;
     const messages = MESSAGES[language];
     const status = getStatus(share, isConnected, now);
@@ -50,7 +50,7 @@ async function copyCoordinates(): Promise<void> {
     } catch {
         copyResult = 'copyFailed';
     }
-    render();
+    renderPage();
     window.setTimeout(() => (copyResult = null), COPY_RESULT_DURATION_MS);
 }
 
@@ -58,22 +58,22 @@ const languageSelect = getElement('language') as HTMLSelectElement;
 languageSelect.value = language;
 languageSelect.onchange = () => {
     language = selectLanguage([languageSelect.value]);
-    render();
+    renderPage();
 };
 getElement('copy').onclick = copyCoordinates;
 
-render();
+renderPage();
 if (share.state === 'active') {
-    window.setInterval(render, RENDER_INTERVAL_MS);
+    window.setInterval(renderPage, RENDER_INTERVAL_MS);
     watchShare(`${location.origin.replace('http', 'ws')}${location.pathname}/live`, {
         onView: (view) => {
             share = view;
             isConnected = true;
-            render();
+            renderPage();
         },
         onDisconnect: () => {
             isConnected = false;
-            render();
+            renderPage();
         },
     });
 }

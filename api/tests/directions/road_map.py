@@ -74,10 +74,10 @@ class RoadMap:
         with self.engine.begin() as connection:
             replace_road_graph(connection, read_road_network(self.write_file()))
 
-    def plan(self, origin, destination):
+    def plan_trip(self, origin, destination):
         with Session(self.engine) as session:
-            return self.planner.plan(session, get_position(origin), get_position(destination))
+            return self.planner.plan_trip(session, get_position(origin), get_position(destination))
 
     def import_and_plan(self, origin, destination):
         self.import_roads()
-        return self.plan(origin, destination)
+        return self.plan_trip(origin, destination)

@@ -11,8 +11,8 @@ def test_one_way_street_differs_by_direction(road_map):
     add_shortcut_and_detour(road_map, highway="residential", oneway="yes")
     road_map.import_roads()
 
-    assert road_map.plan((100, 0), (900, 0)).distance_m == 800
-    assert road_map.plan((900, 0), (100, 0)).distance_m == 41_200
+    assert road_map.plan_trip((100, 0), (900, 0)).distance_m == 800
+    assert road_map.plan_trip((900, 0), (100, 0)).distance_m == 41_200
 
 
 def test_origin_equal_to_destination_has_only_an_arrival(road_map):

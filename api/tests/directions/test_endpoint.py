@@ -47,8 +47,8 @@ def test_point_far_from_any_road_is_refused(road_map, session, far):
     road_map.import_roads()
     near = get_position((0, 0))
 
-    assert road_map.planner.plan(session, far, near) == "origin_far_from_road"
-    assert road_map.planner.plan(session, near, far) == "destination_far_from_road"
+    assert road_map.planner.plan_trip(session, far, near) == "origin_far_from_road"
+    assert road_map.planner.plan_trip(session, near, far) == "destination_far_from_road"
 
 
 def test_client_is_rate_limited(client):

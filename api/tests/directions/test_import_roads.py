@@ -41,7 +41,7 @@ def test_interrupted_import_keeps_the_old_graph(road_map, engine):
         replace_road_graph(connection, read_road_network(road_map.write_file()))
         connection.rollback()
 
-    assert road_map.plan((0, 0), (2000, 0)).distance_m == 1000
+    assert road_map.plan_trip((0, 0), (2000, 0)).distance_m == 1000
 
 
 @pytest.mark.filterwarnings("ignore:driver GeoJSON does not support")

@@ -40,7 +40,7 @@ def test_no_place_is_in_water(sample_session):
 def test_roads_lead_from_the_southernmost_place_to_the_northernmost(sample_session):
     south, *_, north = sample_session.execute(select(Place.lat, Place.lon).order_by(Place.lat))
 
-    directions = DirectionsPlanner().plan(sample_session, Position(*south), Position(*north))
+    directions = DirectionsPlanner().plan_trip(sample_session, Position(*south), Position(*north))
 
     assert directions.distance_m > 1_000_000
 

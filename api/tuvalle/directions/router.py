@@ -55,7 +55,9 @@ async def get_directions(
     destination: Annotated[str, Query(alias="to", description="lat,lon of the place itself")],
 ) -> Response:
     worker: DirectionsWorker = request.app.state.directions_worker
-    result = await worker.plan(parse_endpoint("from", origin), parse_endpoint("to", destination))
+    result = await worker.plan_trip(
+        parse_endpoint("from", origin), parse_endpoint("to", destination)
+    )
     if isinstance(result, Refusal):
         status, message = REFUSAL_RESPONSES[result]
         raise ApiError(status, result.value, message)

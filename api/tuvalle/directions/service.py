@@ -41,7 +41,7 @@ class DirectionsPlanner:
     def __init__(self) -> None:
         self.graph: LoadedGraph | None = None
 
-    def plan(
+    def plan_trip(
         self, session: Session, origin: Position, destination: Position
     ) -> Directions | Refusal:
         # The lock holds off an import's table swap, so the version and the edges stay in step.

@@ -50,7 +50,7 @@ def get_engine(database_url: str) -> Engine:
 
 def plan_as_json(database_url: str, origin: Position, destination: Position) -> bytes | Refusal:
     with Session(get_engine(database_url)) as session:
-        result = planner.plan(session, origin, destination)
+        result = planner.plan_trip(session, origin, destination)
     return result if isinstance(result, Refusal) else result.model_dump_json(by_alias=True).encode()
 
 
@@ -62,7 +62,7 @@ class DirectionsWorker:
         self.executor: ProcessPoolExecutor | None = None
         self.pending_count = 0
 
-    async def plan(self, origin: Position, destination: Position) -> bytes | Refusal:
+    async def plan_trip(self, origin: Position, destination: Position) -> bytes | Refusal:
         if self.pending_count >= MAX_PENDING_COUNT:
             raise build_unavailable_error(f"{MAX_PENDING_COUNT} directions requests are waiting")
         if self.executor is None:

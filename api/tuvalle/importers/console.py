@@ -1,9 +1,8 @@
 """What an import shows the maintainer: progress, the summary and failures."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import TypeVar
 
 import typer
 from rich.console import Console
@@ -14,8 +13,6 @@ from tuvalle.command_support import exit_with_error
 from tuvalle.importers.errors import ImportFailedError
 from tuvalle.importers.records import SkippedRecord
 from tuvalle.importers.service import ImportSummary
-
-ItemT = TypeVar("ItemT")
 
 MAX_LISTED_LOCATIONS = 10
 
@@ -34,13 +31,6 @@ def show_progress() -> Iterator[Progress]:
         disable=not console.is_terminal,
     ) as progress:
         yield progress
-
-
-def track_progress(
-    items: Iterable[ItemT], description: str, total: int | None = None
-) -> Iterator[ItemT]:
-    with show_progress() as progress:
-        yield from progress.track(items, total=total, description=description)
 
 
 @contextmanager

@@ -37,7 +37,7 @@ def get_municipality_name(code: str) -> str | None:
 
 
 def parse_line(line: str) -> LocationRecord | None:
-    """Return the location of one line, or None for one that is not wanted."""
+    """Return the location of one line, or None for one that is not imported."""
     columns = line.rstrip("\r\n").split("\t")
     if len(columns) == POSTAL_COLUMN_COUNT:
         country, name, municipality_code, lat, lon = (columns[index] for index in (0, 2, 8, 9, 10))

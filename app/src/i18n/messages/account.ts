@@ -245,7 +245,7 @@ export const account = defineMessages({
             account: {
                 title: 'Få ut mer av dina turer',
                 message:
-                    'Med ett gratis konto får du offlinekartor, listor, platsdelning, omdömen och foton.',
+                    'Med ett gratis konto får du offlinekartor, listor, positionsdelning, omdömen och foton.',
             },
             lists: {
                 title: 'Spara dina favoritplatser',
@@ -319,7 +319,7 @@ export const account = defineMessages({
             action: 'Radera kontot',
             title: 'Radera ditt konto?',
             message:
-                'Dina listor, omdömen, foton och offlineområden raderas, och platsdelningen avslutas genast. Det går inte att ångra.',
+                'Dina listor, omdömen, foton och offlineområden raderas, och positionsdelningen avslutas genast. Det går inte att ångra.',
             confirm: 'Radera för gott',
             done: 'Ditt konto har raderats',
         },
