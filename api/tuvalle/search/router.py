@@ -17,7 +17,7 @@ def parse_search(session: DatabaseSession, request: ParseRequest) -> ParseResult
 
 
 @router.get("/geocode")
-def geocode_name(
+def list_geocode_candidates(
     session: DatabaseSession, query: Annotated[GeocodeQuery, Query()]
 ) -> Page[NamedLocation]:
     items = geocode_name(session, query)
