@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Annotated, Any, NamedTuple, TypeVar
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, func, literal, select, text
 from sqlalchemy.orm import Session
 
 from tuvalle.coordinates import BoundingBoxParameter, Position, PositionParameter
@@ -98,6 +98,9 @@ def find_record_ids(
     if origin := query.get_sort_origin():
         sort_keys.append(model.position.op("<->")(build_geography_point(origin)))
 
+    if query.near:
+        # Each parallel worker would load PostGIS, which takes longer than the whole query.
+        session.execute(text("SET LOCAL max_parallel_workers_per_gather = 0"))
     total_count = session.scalars(select(func.count()).select_from(model).where(*conditions)).one()
     if total_count <= query.cursor:
         return RecordIdPage([], total_count)

@@ -60,6 +60,9 @@ def upgrade() -> None:
             CHECK ((access_lat IS NULL) = (access_lon IS NULL))
         );
         CREATE INDEX places_position_index ON places USING gist (position) WHERE is_visible;
+        CREATE INDEX places_category_index ON places (category, lat, lon)
+            INCLUDE (firewood, overnight, free, wheelchair, dogs_allowed, lit, near_water)
+            WHERE is_visible;
         CREATE INDEX places_lat_lon_index ON places (lat, lon)
             INCLUDE (category, firewood, overnight, free, wheelchair, dogs_allowed, lit, near_water)
             WHERE is_visible;
