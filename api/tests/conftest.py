@@ -5,7 +5,9 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.databases import create_migrated_database
+from tests.support.accounts import sign_in
 from tests.support.mailer import RecordingMailer
+from tests.support.records import insert_place
 from tuvalle.app import create_app
 from tuvalle.database import Base, create_database_engine
 from tuvalle.settings import Settings
@@ -73,3 +75,13 @@ def mailer():
 def client(settings, mailer):
     with TestClient(create_app(settings, mailer)) as client:
         yield client
+
+
+@pytest.fixture
+def account(client):
+    return sign_in(client)
+
+
+@pytest.fixture
+def place(session):
+    return insert_place(session)

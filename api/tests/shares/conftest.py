@@ -1,12 +1,6 @@
 import pytest
 
 from tests.shares.share_client import create_share
-from tests.support.accounts import sign_in
-
-
-@pytest.fixture
-def account(client):
-    return sign_in(client)
 
 
 @pytest.fixture

@@ -1,1 +1,0 @@
-from tests.support.content_fixtures import account, place  # noqa: F401
