@@ -88,6 +88,28 @@ def test_unchanged_view_is_repeated_as_a_heartbeat(share, monkeypatch):
     assert views == [share.read_view()] * 5
 
 
+def test_new_viewer_sends_nothing_to_the_others(share, socket):
+    with share.watch() as new_socket:
+        new_socket.receive_json()
+
+    share.upload(lat=62)
+
+    assert socket.receive_json()["lastLat"] == 62
+
+
+def test_database_address_may_name_the_driver(share, settings, mailer, database_url):
+    settings.database_url = database_url.replace("postgresql:", "postgresql+psycopg:")
+
+    with (
+        TestClient(create_app(settings, mailer)) as worker,
+        replace(share, client=worker).watch() as socket,
+    ):
+        socket.receive_json()
+        share.stop()
+
+        assert receive_until(socket, state="stopped") == STOPPED_VIEW
+
+
 def test_viewer_past_the_limit_is_told_to_try_later(share, socket, monkeypatch):
     monkeypatch.setattr(stream, "MAX_VIEWERS_PER_SHARE", 1)
 

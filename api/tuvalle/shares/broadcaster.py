@@ -7,6 +7,7 @@ reads the changed shares that it has viewers for in one query. A viewer costs no
 import asyncio
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
+from typing import NamedTuple
 
 import psycopg
 import structlog
@@ -23,12 +24,39 @@ RETRY_DELAY_S = 0.5
 
 logger = structlog.get_logger()
 
-Subscription = asyncio.Queue[ShareView]
+
+class ShareMessage(NamedTuple):
+    """A view with its JSON, which is encoded once for all viewers."""
+
+    view: ShareView
+    text: str
 
 
-async def open_listener_connection(database_url: str) -> psycopg.AsyncConnection:
-    return await psycopg.AsyncConnection.connect(
-        database_url,
+def build_message(view: ShareView) -> ShareMessage:
+    return ShareMessage(view, view.model_dump_json(by_alias=True))
+
+
+class Subscription:
+    """The messages of one viewer. A slow viewer skips to the newest."""
+
+    def __init__(self) -> None:
+        self.queue = asyncio.Queue[ShareMessage](maxsize=1)
+        self.latest_text = ""
+
+    def enqueue_if_changed(self, message: ShareMessage) -> None:
+        # Each new viewer causes a read of the share, which must not be sent to the others again.
+        if message.text == self.latest_text:
+            return
+        self.latest_text = message.text
+        if self.queue.full():
+            self.queue.get_nowait()
+        self.queue.put_nowait(message)
+
+
+async def open_listener_connection(engine: Engine) -> psycopg.AsyncConnection:
+    _, parameters = engine.dialect.create_connect_args(engine.url)
+    options = dict(
+        parameters,
         autocommit=True,
         connect_timeout=CONNECT_TIMEOUT_S,
         # The connection sends nothing, so only keepalives reveal a server that has vanished.
@@ -36,12 +64,12 @@ async def open_listener_connection(database_url: str) -> psycopg.AsyncConnection
         keepalives_interval=5,
         keepalives_count=3,
     )
+    return await psycopg.AsyncConnection.connect(**options)
 
 
 class ShareBroadcaster:
-    def __init__(self, engine: Engine, database_url: str) -> None:
+    def __init__(self, engine: Engine) -> None:
         self.engine = engine
-        self.database_url = database_url
         self.subscriptions: dict[str, set[Subscription]] = {}
         self.changed_tokens: set[str] = set()
         self.has_changes = asyncio.Event()
@@ -51,8 +79,8 @@ class ShareBroadcaster:
 
     @contextmanager
     def subscribe(self, token: str) -> Iterator[Subscription]:
-        """Yield a queue that receives the current view of the share, and then each change."""
-        subscription = Subscription(maxsize=1)
+        """Yield a subscription that receives the share's current view, and then each change."""
+        subscription = Subscription()
         self.subscriptions.setdefault(token, set()).add(subscription)
         self.mark_changed([token])
         try:
@@ -70,7 +98,7 @@ class ShareBroadcaster:
     async def listen_for_changes(self) -> None:
         while True:
             try:
-                async with await open_listener_connection(self.database_url) as connection:
+                async with await open_listener_connection(self.engine) as connection:
                     await connection.execute("LISTEN share_changes")
                     # PostgreSQL does not keep notifications for a listener that was disconnected.
                     self.mark_changed(self.subscriptions)
@@ -100,8 +128,6 @@ class ShareBroadcaster:
             return load_share_views(session, tokens)
 
     def publish_view(self, token: str, view: ShareView) -> None:
+        message = build_message(view)
         for subscription in self.subscriptions.get(token, ()):
-            # A slow viewer skips to the newest view.
-            if subscription.full():
-                subscription.get_nowait()
-            subscription.put_nowait(view)
+            subscription.enqueue_if_changed(message)

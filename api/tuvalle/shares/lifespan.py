@@ -35,7 +35,7 @@ async def purge_periodically(engine: Engine) -> None:
 
 @asynccontextmanager
 async def run_share_tasks(app: FastAPI) -> AsyncIterator[None]:
-    broadcaster = ShareBroadcaster(app.state.engine, str(app.state.settings.database_url))
+    broadcaster = ShareBroadcaster(app.state.engine)
     app.state.share_broadcaster = broadcaster
     async with create_task_group() as tasks:
         tasks.start_soon(broadcaster.listen_for_changes)

@@ -7,13 +7,14 @@ from datetime import UTC, datetime
 from anyio import create_task_group
 from fastapi import WebSocket, WebSocketDisconnect, status
 
-from tuvalle.shares.broadcaster import ShareBroadcaster, Subscription
+from tuvalle.shares.broadcaster import ShareBroadcaster, ShareMessage, Subscription, build_message
 from tuvalle.shares.models import ShareState
 from tuvalle.shares.schemas import ShareView
 
 # Browsers hide ping frames from scripts, so the viewer detects a dead connection by this repeat.
 HEARTBEAT_INTERVAL_S = 25.0
 MAX_VIEWERS_PER_SHARE = 1000
+EXPIRED_MESSAGE = build_message(ShareView(state=ShareState.EXPIRED))
 
 
 def get_remaining_seconds(view: ShareView) -> float:
@@ -22,22 +23,22 @@ def get_remaining_seconds(view: ShareView) -> float:
     return (view.expires_at - datetime.now(UTC)).total_seconds()
 
 
-async def wait_for_next_view(subscription: Subscription, view: ShareView) -> ShareView:
-    """Return the next change, the expiry, or `view` again as a heartbeat."""
+async def wait_for_next_message(subscription: Subscription, message: ShareMessage) -> ShareMessage:
+    """Return the next change, the expiry, or `message` again as a heartbeat."""
     with suppress(TimeoutError):
-        async with asyncio.timeout(min(HEARTBEAT_INTERVAL_S, get_remaining_seconds(view))):
-            view = await subscription.get()
+        async with asyncio.timeout(min(HEARTBEAT_INTERVAL_S, get_remaining_seconds(message.view))):
+            message = await subscription.queue.get()
     # Expiry does not wait for the database, which may be unavailable.
-    return view if get_remaining_seconds(view) > 0 else ShareView(state=ShareState.EXPIRED)
+    return message if get_remaining_seconds(message.view) > 0 else EXPIRED_MESSAGE
 
 
 async def send_views(websocket: WebSocket, subscription: Subscription) -> None:
     with suppress(WebSocketDisconnect):
-        view = await subscription.get()
-        await websocket.send_text(view.model_dump_json(by_alias=True))
-        while view.state == ShareState.ACTIVE:
-            view = await wait_for_next_view(subscription, view)
-            await websocket.send_text(view.model_dump_json(by_alias=True))
+        message = await subscription.queue.get()
+        await websocket.send_text(message.text)
+        while message.view.state == ShareState.ACTIVE:
+            message = await wait_for_next_message(subscription, message)
+            await websocket.send_text(message.text)
         await websocket.close()
 
 
