@@ -170,3 +170,15 @@ def test_different_routes_stay_two(engine, second):
     import_pair(engine, build_route("a"), build_route("b", **second))
 
     assert list_visible(engine, "routes") == ["a", "b"]
+
+
+def test_hand_merged_place_follows_when_its_target_becomes_a_duplicate(engine):
+    write_records(engine, [build_place("kept"), build_place("merged", 900)], "registry")
+    [kept_id, _] = list_visible(engine, column="id")
+    run_sql(engine, f"UPDATE places SET merged_into_id = {kept_id} WHERE source_id = 'merged'")
+
+    write_records(engine, [build_place("detailed", firewood=True)], "town")
+
+    [shown_id] = list_visible(engine, column="id")
+    links = run_sql(engine, "SELECT merged_into_id FROM places ORDER BY id")
+    assert links == [(shown_id,), (shown_id,), (None,)]

@@ -45,6 +45,7 @@ def merge_duplicates(connection: Connection, table: RecordTable, provider_name: 
         matches = sorted(MATCH_FINDERS[table](connection))
         target_ids = choose_targets(matches, load_ranked_records(connection, table, matches))
     save_targets(connection, table, target_ids)
+    flatten_merge_chains(connection, table)
     statement = text(f"""
         SELECT count(*) FROM {table.name}
         WHERE provider_name = :provider_name AND merged_into_id IS NOT NULL AND retired_at IS NULL
@@ -133,3 +134,17 @@ def save_targets(connection: Connection, table: RecordTable, target_ids: dict[in
             AND stored.retired_at IS NULL AND 'merged_into_id' <> ALL (stored.corrected_columns)
     """)
     connection.execute(statement, {"ids": list(target_ids), "target_ids": [*target_ids.values()]})
+
+
+def flatten_merge_chains(connection: Connection, table: RecordTable) -> None:
+    """Reviews, photos and list items follow one link, so each link must end at the shown record.
+
+    A chain forms when the target of a hand-merged or retired record becomes a duplicate itself.
+    """
+    connection.execute(
+        text(f"""
+            UPDATE {table.name} AS duplicate SET merged_into_id = target.merged_into_id
+            FROM {table.name} AS target
+            WHERE target.id = duplicate.merged_into_id AND target.merged_into_id <> duplicate.id
+        """)
+    )
