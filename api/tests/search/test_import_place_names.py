@@ -85,6 +85,7 @@ def test_replaces_the_previous_import(run_import, client):
     [
         ("name,lat,lon", "line 1: expected 19 or 12 tab-separated columns, found 1"),
         (build_gazetteer_line("Riistavesi", lat="north"), "line 1: could not convert"),
+        (build_gazetteer_line("Riista\0vesi"), "the database refused the import"),
         ("", "has no new place name in Finland"),
     ],
 )

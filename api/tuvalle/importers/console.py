@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+import psycopg
 import typer
 from rich.console import Console
 from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
@@ -39,8 +40,10 @@ def exit_on_import_failure() -> Iterator[None]:
         yield
     except ImportFailedError as error:
         exit_with_error(f"{error}\nNothing was changed.")
-    except DBAPIError as error:
-        exit_with_error(f"the database refused the import: {error.orig}\nNothing was changed.")
+    except (DBAPIError, psycopg.Error) as error:
+        # COPY bypasses SQLAlchemy, which wraps the driver's other errors.
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        exit_with_error(f"the database refused the import: {cause}\nNothing was changed.")
 
 
 def print_skipped_records(records: list[SkippedRecord]) -> None:
