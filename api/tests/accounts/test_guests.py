@@ -22,6 +22,14 @@ ID = "00000000-0000-4000-8000-000000000000"
         ("PUT", "/places/1/review"),
         ("DELETE", "/places/1/review"),
         ("DELETE", f"/photos/{ID}"),
+        ("GET", "/offline-areas"),
+        ("POST", "/offline-areas"),
+        ("GET", "/offline-areas/preview"),
+        ("GET", f"/offline-areas/{ID}/content"),
+        ("PATCH", f"/offline-areas/{ID}"),
+        ("DELETE", f"/offline-areas/{ID}"),
+        ("GET", "/shares"),
+        ("POST", "/shares"),
     ],
 )
 def test_guest_is_refused(client, method, path):

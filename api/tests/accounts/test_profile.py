@@ -1,5 +1,8 @@
+import shutil
+from unittest.mock import Mock
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import text
 
 from tests.support.accounts import sign_in
@@ -70,6 +73,20 @@ def test_deletion_removes_only_the_users_photo_files(client, settings, account, 
     client.delete("/me", headers=account.headers)
 
     assert {path.parent.name for path in find_photo_files(settings)} == {str(other.id)}
+
+
+def test_deletion_that_could_not_remove_the_files_can_be_repeated(
+    client, settings, account, place, monkeypatch
+):
+    post_photo(client, account, place)
+    with monkeypatch.context() as patch:
+        patch.setattr(shutil, "rmtree", Mock(side_effect=PermissionError))
+        with pytest.raises(PermissionError):
+            client.delete("/me", headers=account.headers)
+
+    client.delete("/me", headers=account.headers)
+
+    assert find_photo_files(settings) == []
 
 
 def test_deletion_detaches_reports(client, session, account, place):

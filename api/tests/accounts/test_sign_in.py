@@ -1,9 +1,11 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from threading import Event
 
 import pytest
 import time_machine
+from anyio import to_thread
 from sqlalchemy import text
 
 from tests.support.accounts import sign_in
@@ -99,7 +101,7 @@ def test_code_is_valid_for_ten_minutes(client, request_code, minutes, expected_s
 
 
 @pytest.mark.parametrize(("wrong_count", "expected_status"), [(4, 200), (5, 401)])
-def test_code_is_dead_after_five_wrong_tries(client, request_code, wrong_count, expected_status):
+def test_code_is_refused_after_five_wrong_tries(client, request_code, wrong_count, expected_status):
     code = request_code()
     for _ in range(wrong_count):
         submit_code(client, build_wrong_code(code))
@@ -116,7 +118,7 @@ def test_only_five_of_concurrent_guesses_are_compared(client, request_code):
     assert [response.json()["code"] for response in responses].count("code_wrong") == 5
 
 
-def test_new_code_works_after_the_previous_one_died(client, request_code):
+def test_new_code_works_after_the_previous_one_was_refused(client, request_code):
     wrong_code = build_wrong_code(request_code())
     for _ in range(5):
         submit_code(client, wrong_code)
@@ -147,3 +149,21 @@ def test_thirty_first_code_for_a_client_is_rate_limited(client, request_code):
         request_code(f"hiker{index}@example.com")
 
     assert client.post("/auth/codes", json={"email": EMAIL}).status_code == 429
+
+
+def test_stalled_mail_server_does_not_block_other_requests(client, mailer):
+    client.portal.call(to_thread.current_default_thread_limiter).total_tokens = 1
+    is_sending, is_released = Event(), Event()
+
+    def block_delivery(message):
+        is_sending.set()
+        is_released.wait()
+
+    mailer.send_message = block_delivery
+    with ThreadPoolExecutor(2) as executor:
+        executor.submit(client.post, "/auth/codes", json={"email": EMAIL})
+        is_sending.wait(timeout=30)
+        try:
+            assert executor.submit(client.get, "/health").result(timeout=10).status_code == 200
+        finally:
+            is_released.set()

@@ -130,3 +130,11 @@ def test_another_user_cannot_replace_the_photo_by_its_id(client, settings, accou
 
 def test_guest_cannot_upload(client, place):
     assert post_photo(client, Account(None, {}), place).status_code == 401
+
+
+def test_photo_of_a_hidden_places_duplicate_is_not_served(client, session, account, place):
+    photo = post_photo(client, account, place).json()
+    place.merged_into_id = insert_place(session, hidden=True).id
+    session.commit()
+
+    assert client.get(photo["url"]).status_code == 404

@@ -41,12 +41,12 @@ def get_locked_user(session: DatabaseSession, settings: AppSettings, token: Bear
 def get_optional_user(
     session: DatabaseSession, settings: AppSettings, token: BearerToken
 ) -> User | None:
-    return None if token is None else authenticate_token(session, settings, token).user
+    return None if token is None else get_locked_user(session, settings, token)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
 # For writes. One user's writes then run one at a time, so a count limit holds under concurrent
 # requests, and no insert races the deletion of the account.
 LockedUser = Annotated[User, Depends(get_locked_user)]
-# None for a guest. A token that is sent must be valid.
+# A `LockedUser`, or None for a guest. A token that is sent must be valid.
 OptionalUser = Annotated[User | None, Depends(get_optional_user)]

@@ -2,6 +2,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Depends
 
 from tuvalle.accounts import codes, sessions
@@ -25,10 +26,12 @@ CODES_PER_CLIENT = RateLimit("codes_per_client", 30, timedelta(hours=1))
 CODES_PER_ADDRESS = RateLimit("codes_per_address", 5, timedelta(minutes=15))
 DAILY_CODES_PER_ADDRESS = RateLimit("daily_codes_per_address", 20, timedelta(days=1))
 SIGN_INS_PER_CLIENT = RateLimit("sign_ins_per_client", 150, timedelta(hours=1))
+# Threads of their own, so that a stalled SMTP server delays no other kind of request.
+MAIL_CAPACITY = CapacityLimiter(20)
 
 
 @router.post("/auth/codes", status_code=HTTPStatus.NO_CONTENT)
-def send_code(
+async def send_code(
     engine: DatabaseEngine,
     settings: AppSettings,
     mailer: AppMailer,
@@ -36,10 +39,13 @@ def send_code(
     code: Annotated[str, Depends(codes.generate_code)],
     body: CodeRequest,
 ) -> None:
-    limiter.count_client_request(CODES_PER_CLIENT)
-    limiter.count_request(CODES_PER_ADDRESS, body.email)
-    limiter.count_request(DAILY_CODES_PER_ADDRESS, body.email)
-    codes.send_code(engine, settings, mailer, body, code)
+    def deliver_code() -> None:
+        limiter.count_client_request(CODES_PER_CLIENT)
+        limiter.count_request(CODES_PER_ADDRESS, body.email)
+        limiter.count_request(DAILY_CODES_PER_ADDRESS, body.email)
+        codes.send_code(engine, settings, mailer, body, code)
+
+    await to_thread.run_sync(deliver_code, limiter=MAIL_CAPACITY)
 
 
 @router.post("/auth/sessions")
@@ -55,7 +61,10 @@ def create_session(
 
 
 @router.put("/auth/sessions/current")
-def renew_session(settings: AppSettings, user_session: CurrentSession) -> SessionGrant:
+def renew_session(
+    session: DatabaseSession, settings: AppSettings, user_session: CurrentSession
+) -> SessionGrant:
+    sessions.lock_session(session, user_session)
     return sessions.issue_token(settings, user_session)
 
 
@@ -82,6 +91,7 @@ def update_profile(user: LockedUser, body: ProfileUpdate) -> Profile:
 def delete_account(session: DatabaseSession, settings: AppSettings, user: LockedUser) -> None:
     """Foreign keys delete the user's sessions and content, and detach the user's reports."""
     session.delete(user)
-    # Files go only once the deletion of their rows can no longer roll back.
-    session.commit()
+    session.flush()
+    # Before the commit: a failure then leaves an account that can repeat the request, instead of
+    # files that nothing refers to.
     delete_user_files(settings, user.id)

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
@@ -76,6 +76,13 @@ def authenticate_token(session: Session, settings: Settings, token: str | None) 
     if user_session is None:
         raise UnauthorizedError
     return user_session
+
+
+def lock_session(session: Session, user_session: UserSession) -> None:
+    """Hold the session's row until the transaction ends, or raise a 401 if it was just revoked."""
+    query = select(UserSession.id).where(UserSession.id == user_session.id).with_for_update()
+    if session.scalar(query) is None:
+        raise UnauthorizedError
 
 
 def lock_user(session: Session, user_id: UUID) -> User:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import UploadFile
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, aliased, joinedload
 
 from tuvalle.accounts.content import (
     ContentStatus,
@@ -119,9 +119,12 @@ def add_photo(
 def get_visible_file(
     session: Session, settings: Settings, photo_id: UUID, variant: PhotoVariant
 ) -> Path:
+    # The place that lists the photo decides, which after a merge is not the photo's own.
+    own_place = aliased(Place)
     storage_key = session.scalar(
         select(Photo.storage_key)
-        .join(Place)
+        .join(own_place, own_place.id == Photo.place_id)
+        .join(Place, Place.id == func.coalesce(own_place.merged_into_id, own_place.id))
         .where(Photo.id == photo_id, Photo.status == ContentStatus.VISIBLE, ~Place.hidden)
     )
     path = storage.get_file_path(settings, storage_key, variant) if storage_key else None
@@ -135,6 +138,6 @@ def delete_photo(session: Session, settings: Settings, author: User, photo_id: U
     if photo is None:
         raise NotFoundError(f"The user has no photo with id {photo_id}")
     session.delete(photo)
-    # Files go only once the deletion of their row can no longer roll back.
-    session.commit()
+    session.flush()
+    # Before the commit, so that a failure leaves a row through which the request can be repeated.
     storage.delete_files(settings, photo.storage_key)
