@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Annotated
 
-from pydantic import PlainValidator
+from pydantic import Field, PlainValidator
 
 
 @dataclass(frozen=True)
@@ -72,4 +72,9 @@ PositionParameter = Annotated[
 ]
 BoundingBoxParameter = Annotated[
     BoundingBox | None, PlainValidator(parse_bounding_box, json_schema_input_type=str)
+]
+RequiredBoundingBoxParameter = Annotated[
+    BoundingBox,
+    PlainValidator(parse_bounding_box, json_schema_input_type=str),
+    Field(description="west,south,east,north"),
 ]

@@ -79,3 +79,8 @@ def register_error_handlers(app: FastAPI) -> None:
                 {"Retry-After": "2"},
             )
         )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the error again after this response, so uvicorn still logs it."""
+        return build_error_response(HTTPException(HTTPStatus.INTERNAL_SERVER_ERROR))

@@ -1,8 +1,17 @@
 """Building blocks of request and response schemas."""
 
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field, WithJsonSchema
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    WithJsonSchema,
+)
 from pydantic.alias_generators import to_camel
 
 MAX_RECORD_ID = 2**31 - 1
@@ -29,6 +38,11 @@ def reject_unstorable_text(text: str) -> str:
 
 # Put it after the length constraints: `Annotated[str, Field(max_length=60), STORABLE_TEXT]`.
 STORABLE_TEXT = AfterValidator(reject_unstorable_text)
+
+# PostgreSQL stores years that Python cannot read back, which a time zone offset can reach.
+TimestampInput = Annotated[
+    AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+]
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Annotated
 
-from pydantic import Field, PlainValidator
+from pydantic import Field
 
-from tuvalle.coordinates import BoundingBox, parse_bounding_box
+from tuvalle.coordinates import RequiredBoundingBoxParameter
 from tuvalle.pagination import MAX_PAGE_SIZE
 from tuvalle.places.enums import Source
 from tuvalle.places.schemas import PlaceSummary
@@ -43,9 +42,7 @@ class MarkerRecords(ApiModel):
 
 
 class MapShapesQuery(ApiModel):
-    bbox: Annotated[BoundingBox, PlainValidator(parse_bounding_box, json_schema_input_type=str)] = (
-        Field(description="west,south,east,north")
-    )
+    bbox: RequiredBoundingBoxParameter
     zoom: int = Field(ge=0, le=22, description="Sets the precision. Routes start at zoom 10.")
 
 

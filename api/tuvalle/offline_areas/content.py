@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ARRAY, ColumnElement, Integer, and_, any_, func, literal, select
-from sqlalchemy.orm import Session, joinedload, undefer
+from sqlalchemy.orm import Session, joinedload
 
 from tuvalle.coordinates import WORLD_BOUNDS, BoundingBox
 from tuvalle.geometry import build_geography_point
@@ -87,9 +87,7 @@ def load_content(session: Session, box: BoundingBox) -> OfflineAreaContent:
     dataset_version = get_dataset_version(session)
     routes = session.scalars(
         select(Route)
-        .options(
-            joinedload(Route.provider), undefer(Route.geometry), undefer(Route.elevation_profile)
-        )
+        .options(joinedload(Route.provider))
         .where(build_route_condition(box))
         .order_by(Route.id)
     ).all()

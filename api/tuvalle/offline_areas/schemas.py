@@ -4,19 +4,21 @@ from uuid import UUID
 
 from pydantic import (
     AfterValidator,
-    AwareDatetime,
     Field,
-    PlainValidator,
     StringConstraints,
     model_validator,
 )
 
-from tuvalle.coordinates import BoundingBox, parse_bounding_box, require_valid_bounding_box
+from tuvalle.coordinates import (
+    BoundingBox,
+    RequiredBoundingBoxParameter,
+    require_valid_bounding_box,
+)
 from tuvalle.markers.schemas import ParkOutline
 from tuvalle.offline_areas.models import DownloadStatus
 from tuvalle.places.schemas import PlaceDetail
 from tuvalle.routes.schemas import RouteDetail
-from tuvalle.schemas import STORABLE_TEXT, ApiModel
+from tuvalle.schemas import STORABLE_TEXT, ApiModel, TimestampInput
 
 MAX_NAME_LENGTH = 60
 
@@ -62,7 +64,7 @@ class OfflineAreaUpdate(ApiModel):
     status: DownloadStatus | None = None
     progress: float | None = Field(default=None, ge=0, le=1)
     dataset_version: Annotated[str, Field(max_length=100), STORABLE_TEXT] | None = None
-    downloaded_at: AwareDatetime | None = None
+    downloaded_at: TimestampInput | None = None
 
 
 class OfflineAreaOutput(ApiModel):
@@ -78,9 +80,7 @@ class OfflineAreaOutput(ApiModel):
 
 
 class OfflineAreaPreviewQuery(ApiModel):
-    bbox: Annotated[BoundingBox, PlainValidator(parse_bounding_box, json_schema_input_type=str)] = (
-        Field(description="west,south,east,north")
-    )
+    bbox: RequiredBoundingBoxParameter
 
 
 class OfflineAreaPreview(ApiModel):

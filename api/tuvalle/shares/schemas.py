@@ -1,13 +1,12 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
-from tuvalle.schemas import STORABLE_TEXT, ApiModel, Latitude, Longitude
+from tuvalle.schemas import STORABLE_TEXT, ApiModel, Latitude, Longitude, TimestampInput
 from tuvalle.shares.models import ShareState
 
 MAX_LABEL_LENGTH = 60
-UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 Label = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=MAX_LABEL_LENGTH), STORABLE_TEXT
@@ -32,7 +31,7 @@ class OwnedShare(ApiModel):
 class SharePositionInput(ApiModel):
     lat: Latitude
     lon: Longitude
-    recorded_at: AwareDatetime = Field(gt=UNIX_EPOCH)
+    recorded_at: TimestampInput
     accuracy_m: float | None = Field(default=None, ge=0)
     battery_level: float | None = Field(default=None, ge=0, le=1)
 
