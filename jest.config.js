@@ -24,8 +24,6 @@ module.exports = {
     testTimeout: 60_000,
     // On two cores the default is a single worker.
     maxWorkers: Math.max(2, availableParallelism() - 1),
-    // The services' retry timers run for the life of the app, and so outlive a test.
-    forceExit: true,
     projects: [
         createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
         // Only components and adapters can differ by platform.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { NetworkState } from '../src/services/coreServices';
+import type { Lifetime } from '../src/services/lifetime';
 import { createObservable } from '../src/services/observable';
 import { type Adapters, createServices } from '../src/services/services';
 import { createFakeAccountAdapters } from './fakes/account';
@@ -11,7 +12,27 @@ import { createFakeServer } from './fakes/server';
 import { openMemoryConnection } from './fakes/sqlConnection';
 import { createFakeTrackingAdapters } from './fakes/tracking';
 
-/** The real services over fake adapters. Call `createServices(adapters)` again for a restart. */
+const lifetimes: Lifetime[] = [];
+
+function endLifetimes() {
+    lifetimes.splice(0).forEach((lifetime) => lifetime.end());
+}
+
+afterEach(endLifetimes);
+
+function startServices(adapters: Adapters) {
+    const services = createServices(adapters);
+    lifetimes.push(services.lifetime);
+    return services;
+}
+
+/** Ends the test's running services, and returns new ones over what `adapters` have stored. */
+export function restartServices(adapters: Adapters) {
+    endLifetimes();
+    return startServices(adapters);
+}
+
+/** The real services over fake adapters. They end with the test. */
 export function createTestServices(overrides: Partial<Adapters> = {}) {
     const server = createFakeServer();
     const connection = openMemoryConnection();
@@ -41,5 +62,5 @@ export function createTestServices(overrides: Partial<Adapters> = {}) {
         ...createFakeOfflineAdapters(),
     };
     const adapters: Adapters = { ...fakes, ...overrides };
-    return { server, fakes, adapters, services: createServices(adapters) };
+    return { server, fakes, adapters, services: startServices(adapters) };
 }

@@ -1,10 +1,7 @@
 import type { RouteDetail, Schemas } from '../src/api/types';
 import type { Bounds } from '../src/domain/geometry';
 import { getAreaStatus } from '../src/domain/offline/area';
-import type { NetworkState } from '../src/services/coreServices';
-import { createObservable } from '../src/services/observable';
-import { createServices } from '../src/services/services';
-import { createTestServices } from './createTestServices';
+import { createTestServices, restartServices } from './createTestServices';
 import { createFakeOfflineAdapters } from './fakes/offline';
 import { buildPlace } from './records';
 import { signInTestUser } from './signIn';
@@ -114,11 +111,11 @@ export async function createOfflineScenario() {
 
         /** Only SQLite, the keychain and the tile store survive. */
         async restartApp({ isOnline }: { isOnline: boolean } = fakes.network.getValue()) {
-            jest.clearAllTimers();
-            fakes.network = createObservable<NetworkState>({ isOnline, isMetered: false });
+            scenario.services.lifetime.end();
+            scenario.setOnline(isOnline);
             const { mapbox, tilePacks } = createFakeOfflineAdapters(scenario.mapbox.regions);
             scenario.mapbox = mapbox;
-            scenario.services = createServices({ ...adapters, tilePacks, network: fakes.network });
+            scenario.services = restartServices({ ...adapters, tilePacks });
             await scenario.services.offlineAreas.start();
         },
     };

@@ -5,6 +5,7 @@ import { type Language, selectLanguage } from '../domain/language';
 import type { KeyValueStore } from '../storage/keyValues';
 import { persistStore } from '../store/persistence';
 import { type AppStore, createAppStore } from '../store/store';
+import { createLifetime, type Lifetime } from './lifetime';
 import type { Fix, LocationAdapter, Permission } from './location';
 import type { MapViewProps } from './mapView';
 import { createObservable, type MutableObservable, type Observable } from './observable';
@@ -41,6 +42,7 @@ export interface CoreAdapters {
 }
 
 export interface CoreServices extends CoreAdapters {
+    lifetime: Lifetime;
     api: ApiClient;
     keyValues: KeyValueStore;
     store: AppStore;
@@ -56,6 +58,7 @@ export function createCoreServices(adapters: CoreAdapters, keyValues: KeyValueSt
     const store = createAppStore();
     return {
         ...adapters,
+        lifetime: createLifetime(),
         api: createApiClient(adapters.apiUrl, adapters.fetch),
         keyValues,
         store,

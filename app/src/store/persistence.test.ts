@@ -1,5 +1,4 @@
-import { createTestServices } from '../../test/createTestServices';
-import { createServices } from '../services/services';
+import { createTestServices, restartServices } from '../../test/createTestServices';
 import { updateFilters } from './filters';
 
 test('filters survive a restart', async () => {
@@ -8,7 +7,7 @@ test('filters survive a restart', async () => {
     services.store.dispatch(updateFilters({ categories: ['kota'] }));
     await services.keyValues.getItem('filters');
 
-    const restarted = createServices(adapters);
+    const restarted = restartServices(adapters);
     await restarted.storeRestored;
 
     expect(restarted.store.getState().filters.categories).toEqual(['kota']);

@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { SqlConnection, SqlValue } from '../../src/storage/database';
 
-/** Real SQLite, in memory. Hand one connection to two `createServices` calls to test a restart. */
+/** Real SQLite, in memory. */
 export async function openMemoryConnection(): Promise<SqlConnection> {
     const database = new (await initSqlJs()).Database();
     return {

@@ -1,7 +1,6 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices, restartServices } from '../../../test/createTestServices';
 import { buildErrorResponse } from '../../../test/fakes/server';
 import { signInTestUser } from '../../../test/signIn';
-import { createServices } from '../services';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const OFFLINE = { isOnline: false, isMetered: false };
@@ -19,7 +18,7 @@ test('a restart restores the user without the network', async () => {
     const { adapters, fakes, user } = await createSignedInContext();
     fakes.network.setValue(OFFLINE);
 
-    const { session } = createServices(adapters);
+    const { session } = restartServices(adapters);
     await session.restored;
 
     expect(session.user.getValue()).toEqual(user);
@@ -39,7 +38,7 @@ test('a keychain that cannot be read at launch does not end the session', async 
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     jest.spyOn(fakes.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Locked'));
 
-    const { session } = createServices(adapters);
+    const { session } = restartServices(adapters);
     await session.restored;
 
     expect(session.isExpired.getValue()).toBe(false);
@@ -103,7 +102,7 @@ test('a sign-out made offline is revoked on reconnect, after a restart too', asy
         await createSignedInContext();
     fakes.network.setValue(OFFLINE);
     await session.signOut();
-    const restarted = createServices(adapters).session;
+    const restarted = restartServices(adapters).session;
     await restarted.restored;
 
     fakes.network.setValue(ONLINE);

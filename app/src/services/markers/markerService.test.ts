@@ -1,8 +1,7 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices, restartServices } from '../../../test/createTestServices';
 import { buildErrorResponse } from '../../../test/fakes/server';
 import { encodeTiles, type TestMarker } from '../../../test/markerTiles';
 import { FINLAND_BOUNDS, getBoundsAround } from '../../domain/geometry';
-import { createServices } from '../services';
 import type { MarkerService } from './markerService';
 
 const KUOPIO = { id: 1, lat: 62.9, lon: 27.7 };
@@ -38,7 +37,7 @@ function setUpMarkers(initialMarkers: TestMarker[]) {
         database: services.database,
         publishMarkers,
         goOffline: () => fakes.network.setValue({ isOnline: false, isMetered: false }),
-        restartApp: () => createServices(adapters).markers,
+        restartApp: () => restartServices(adapters).markers,
         countTileRequests: () =>
             server.requests.filter(({ url }) => url.includes('/tiles/')).length,
     };

@@ -29,7 +29,8 @@ export function createDownloadQueue(
     registry: AreaRegistry,
     onDownloadEnd: (id: string) => void,
 ): DownloadQueue {
-    const { network, session, getFreeDiskBytes, getTime, setScreenKeptAwake } = dependencies;
+    const { lifetime, network, session, getFreeDiskBytes, getTime, setScreenKeptAwake } =
+        dependencies;
     let active: ActiveDownload | null = null;
 
     /** Returns why `area` must not go on downloading, or null. */
@@ -74,6 +75,10 @@ export function createDownloadQueue(
             await registry.updateDownload(area.id, { state: 'downloading' });
             await downloadArea(dependencies, registry, area, download.controller.signal);
         } catch (error) {
+            if (lifetime.hasEnded()) {
+                // The area stays `downloading`, so the next launch queues it again.
+                return;
+            }
             const failureReason = download.stopReason ?? classifyError(error, area);
             if (failureReason === 'unknown') {
                 console.warn(error);
@@ -81,8 +86,9 @@ export function createDownloadQueue(
             await registry
                 .updateDownload(area.id, { state: 'failed', failureReason })
                 .catch(console.warn);
+        } finally {
+            setScreenKeptAwake(false);
         }
-        setScreenKeptAwake(false);
         active = null;
         onDownloadEnd(area.id);
         reviewQueue();
@@ -101,7 +107,7 @@ export function createDownloadQueue(
         const area = registry.areas
             .getValue()
             .find((other) => other.ownerId === ownerId && other.download?.state === 'queued');
-        if (area && network.getValue().isOnline) {
+        if (area && network.getValue().isOnline && !lifetime.hasEnded()) {
             const download: ActiveDownload = {
                 id: area.id,
                 controller: new AbortController(),
@@ -115,8 +121,9 @@ export function createDownloadQueue(
     return {
         start: () => {
             registry.areas.subscribe(reviewQueue);
-            network.subscribe(reviewQueue);
             session.user.subscribe(reviewQueue);
+            lifetime.onEnd(network.subscribe(reviewQueue));
+            lifetime.onEnd(() => active?.controller.abort());
             reviewQueue();
         },
         stopDownload: async (id) => {

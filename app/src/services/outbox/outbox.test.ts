@@ -1,7 +1,6 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices, restartServices } from '../../../test/createTestServices';
 import { buildErrorResponse } from '../../../test/fakes/server';
 import { signInTestUser } from '../../../test/signIn';
-import { createServices } from '../services';
 
 const PLACE = { id: '1', name: 'Niittylahden laavu' };
 const REVIEW = { kind: 'review', place: PLACE, stars: 4, text: 'Dry firewood.' } as const;
@@ -67,7 +66,7 @@ test('after a lost response and a restart, the item is sent under the same id', 
     const lostCount = (await readSentReviews()).length;
 
     server.handle(PUT_REVIEW, () => ({}));
-    await createServices(adapters).outbox.flush();
+    await restartServices(adapters).outbox.flush();
 
     expect((await readSentReviews()).map((body) => body.id)).toEqual(Array(lostCount + 1).fill(id));
 });

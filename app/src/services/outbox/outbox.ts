@@ -37,7 +37,7 @@ export interface Outbox {
 type Dependencies = CoreServices & AccountAdapters & { database: Database; session: Session };
 
 export function createOutbox(dependencies: Dependencies): Outbox {
-    const { database, session, photoFiles, network, createUuid } = dependencies;
+    const { database, session, photoFiles, network, lifetime, createUuid } = dependencies;
     const items = createObservable<readonly OutboxItem[]>([]);
     const progress = createObservable<{ id: string; fraction: number } | null>(null);
     const beforeFlushHooks = createHooks();
@@ -148,7 +148,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
             }
         }
     });
-    network.subscribe(({ isOnline }) => isOnline && void flush());
+    lifetime.onEnd(network.subscribe(({ isOnline }) => isOnline && void flush()));
 
     return {
         items,

@@ -1,11 +1,14 @@
 import { type ApiClient, readData } from '../../api/client';
 import { ApiError } from '../../api/errors';
+import type { Lifetime } from '../lifetime';
+import { createRetryTimer } from '../retryTimer';
 import { hasExpired, type Share, type ShareStore } from './shareStore';
 
 const STOP_RETRY_DELAY_MS = 30_000;
 
 interface Dependencies {
     api: ApiClient;
+    lifetime: Lifetime;
     shareStore: ShareStore;
     /** Returns the signed-in user's shares that have `status`. */
     getShares(status: Share['status']): Share[];
@@ -25,9 +28,9 @@ function isShareEndedError(error: unknown): boolean {
 }
 
 export function createShareDelivery(dependencies: Dependencies): ShareDelivery {
-    const { api, shareStore, getShares, getTime } = dependencies;
+    const { api, lifetime, shareStore, getShares, getTime } = dependencies;
     const stopRequests = new Map<string, Promise<void>>();
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const retryTimer = createRetryTimer(lifetime, STOP_RETRY_DELAY_MS, sendStops);
 
     const removeShare = (token: string): Promise<void> =>
         shareStore.removeShares((share) => share.token === token);
@@ -51,10 +54,10 @@ export function createShareDelivery(dependencies: Dependencies): ShareDelivery {
 
     async function sendStops(): Promise<void> {
         await Promise.all(getShares('stopping').map(sendStopOnce));
-        clearTimeout(retryTimer);
+        retryTimer.cancel();
         // In weak coverage requests start to succeed again without any network event.
         if (getShares('stopping').length > 0) {
-            retryTimer = setTimeout(sendStops, STOP_RETRY_DELAY_MS);
+            retryTimer.schedule();
         }
     }
 

@@ -1,8 +1,8 @@
+import { restartServices } from '../../../test/createTestServices';
 import { buildErrorResponse } from '../../../test/fakes/server';
 import { POSITION, setUpSharing } from '../../../test/sharing';
 import { signInTestUser } from '../../../test/signIn';
 import { updatePreferences } from '../../store/preferences';
-import { createServices } from '../services';
 
 const MINUTE_MS = 60_000;
 
@@ -77,7 +77,7 @@ describe('uploads', () => {
         const { adapters, fakes, task, uploads } = await setUpActiveShare();
         fakes.isForeground.setValue(false);
 
-        createServices(adapters);
+        restartServices(adapters);
         await task.emitFix(POSITION);
 
         expect(uploads).toMatchObject([POSITION]);
@@ -178,7 +178,7 @@ describe('a stop made offline', () => {
     test('survives a restart', async () => {
         const { adapters, server, activeShares } = await setUpOfflineStop();
 
-        createServices({ ...adapters, fetch: server.fetch });
+        restartServices({ ...adapters, fetch: server.fetch });
         await flushPromises();
 
         expect(activeShares.size).toBe(0);
@@ -207,6 +207,14 @@ describe('a stop made offline', () => {
         await flushPromises();
 
         expect(services.sharing.shares.getValue()).toEqual([]);
+    });
+
+    test('leaves no retry timer when the services end', async () => {
+        const { services } = await setUpOfflineStop();
+
+        services.lifetime.end();
+
+        expect(jest.getTimerCount()).toBe(0);
     });
 });
 

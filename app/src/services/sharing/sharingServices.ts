@@ -50,13 +50,14 @@ function toRemoteShare(share: Schemas['OwnedShare'], ownerUid: string): Share {
 export function createSharingServices(
     dependencies: CoreServices & AccountServices & TrackingAdapters & TrackingServices,
 ): SharingServices {
-    const { api, session, outbox, network, isForeground, location, getTime } = dependencies;
+    const { api, session, outbox, network, isForeground, location, lifetime, getTime } =
+        dependencies;
     const shareStore = createShareStore(dependencies.keyValues);
     const shares = createObservable<Share[]>([]);
     const isSending = createObservable(false);
     const getShares = (status: Share['status']): Share[] =>
         shares.getValue().filter((share) => share.status === status);
-    const delivery = createShareDelivery({ api, shareStore, getShares, getTime });
+    const delivery = createShareDelivery({ api, lifetime, shareStore, getShares, getTime });
     const restored = Promise.all([
         shareStore.restored,
         session.restored,
@@ -155,8 +156,8 @@ export function createSharingServices(
     shareStore.subscribe(selectUserShares);
     session.user.subscribe(selectUserShares);
     connectShareTracking({ ...dependencies, restored, isSending, handleFix });
-    network.subscribe(({ isOnline }) => isOnline && sendPending());
-    isForeground.subscribe((isNowForeground) => isNowForeground && sendPending());
+    lifetime.onEnd(network.subscribe(({ isOnline }) => isOnline && sendPending()));
+    lifetime.onEnd(isForeground.subscribe((isNowForeground) => isNowForeground && sendPending()));
     outbox.onBeforeFlush(() => restored.then(delivery.sendStops));
     session.onSignedIn(sendPending);
     session.onBeforeSignOut(stopAllShares);

@@ -1,8 +1,7 @@
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices, restartServices } from '../../../test/createTestServices';
 import { buildRoute, type Point, samplePath, toPosition } from '../../../test/routes';
 import { getProgress } from '../../domain/route/progress';
 import { updatePreferences } from '../../store/preferences';
-import { createServices } from '../services';
 
 // prettier-ignore
 const ROUTE = buildRoute([[[0, 0], [1000, 0]]]);
@@ -77,7 +76,7 @@ test('a relaunch with no screen and no network carries on from the stored progre
     fakes.isForeground.setValue(false);
     server.requests.length = 0;
 
-    const { following } = createServices(adapters);
+    const { following } = restartServices(adapters);
     await sendFixes([350, 0]);
 
     const { route, state } = following.session.getValue()!;
@@ -92,7 +91,7 @@ test('stopping turns GPS off and leaves nothing to resume', async () => {
     await services.following.stop();
 
     expect(fakes.locationTask.options.getValue()).toBeNull();
-    const { following } = createServices(adapters);
+    const { following } = restartServices(adapters);
     await following.restored;
     expect(following.session.getValue()).toBeNull();
 });
@@ -103,7 +102,7 @@ test('starting another route discards the progress of the first', async () => {
 
     await services.following.start({ ...ROUTE, id: '2' });
 
-    const { following } = createServices(adapters);
+    const { following } = restartServices(adapters);
     await following.restored;
     expect(following.session.getValue()).toMatchObject({
         route: { detail: { id: '2' } },

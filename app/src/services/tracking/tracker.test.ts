@@ -23,6 +23,7 @@ async function setUpTracker() {
     const tracker = createTracker({
         ...adapters,
         ...createCoreServices(adapters, services.keyValues),
+        lifetime: services.lifetime,
     });
     return { tracker, fakes, task: fakes.locationTask };
 }

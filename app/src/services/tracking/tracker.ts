@@ -30,7 +30,7 @@ export interface Tracker {
     hasFailed: Observable<boolean>;
 }
 
-type Dependencies = Pick<CoreServices, 'store' | 'storeRestored' | 'lastFix'> &
+type Dependencies = Pick<CoreServices, 'lifetime' | 'store' | 'storeRestored' | 'lastFix'> &
     Pick<TrackingAdapters, 'locationTask' | 'isForeground'>;
 
 function mergeRequests(requests: LocationTaskOptions[]): LocationTaskOptions {
@@ -44,7 +44,7 @@ function mergeRequests(requests: LocationTaskOptions[]): LocationTaskOptions {
 }
 
 export function createTracker(dependencies: Dependencies): Tracker {
-    const { store, storeRestored, lastFix, locationTask, isForeground } = dependencies;
+    const { lifetime, store, storeRestored, lastFix, locationTask, isForeground } = dependencies;
     const consumers = new Map<string, TrackingConsumer>();
     const deliveredTimestamps = new Map<string, number>();
     const hasFailed = createObservable(false);
@@ -113,13 +113,14 @@ export function createTracker(dependencies: Dependencies): Tracker {
             void reconcile();
         }
     });
-    isForeground.subscribe((isNowForeground) => {
+    const unsubscribe = isForeground.subscribe((isNowForeground) => {
         if (isNowForeground) {
             // The system may have ended the task while the app was away.
             appliedOptionsJson = undefined;
             void reconcile();
         }
     });
+    lifetime.onEnd(unsubscribe);
     void reconcile();
 
     return {
