@@ -83,8 +83,8 @@ export class Hiker {
         await this.sendFix(this.getPosition(), STEP_M / WALKING_SPEED_MPS);
     }
 
-    getPosition(): Position {
-        return getPositionAt(this.followed.line, this.alongM);
+    getPosition(alongM = this.alongM): Position {
+        return getPositionAt(this.followed.line, alongM);
     }
 
     /** Returns a position beside the present one that is `offsetM` from the whole route. */

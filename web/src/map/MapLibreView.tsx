@@ -79,8 +79,10 @@ export function MapLibreView(props: MapViewProps): ReactElement {
         };
         updateCompass();
         map.on('rotate', updateCompass);
-        // Tests and screenshots wait on this attribute.
-        map.on('render', () => (container.dataset.isIdle = 'false'));
+        // Tests, screenshots and benchmarks wait on this attribute.
+        for (const type of ['dataloading', 'movestart', 'render'] as const) {
+            map.on(type, () => (container.dataset.isIdle = 'false'));
+        }
         map.on('idle', () => (container.dataset.isIdle = 'true'));
         map.once('style.load', () => void addSprites(map).then(() => setIsStyleLoaded(true)));
 
