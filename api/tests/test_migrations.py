@@ -3,10 +3,12 @@ import subprocess
 import psycopg
 from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
+from sqlalchemy.orm import Session
 
 from dev.databases import create_empty_database
+from tests.importers.support import list_visible
 from tests.support.records import insert_place, insert_route
-from tuvalle.database import Base
+from tuvalle.database import Base, create_database_engine
 from tuvalle.migrations.runner import is_migrated, migrate_database
 
 POSTGIS_TABLES = {"spatial_ref_sys"}
@@ -30,6 +32,19 @@ def test_migrating_again_is_harmless(engine):
     migrate_database(engine)
 
     assert is_migrated(engine)
+
+
+def test_database_at_revision_0010_keeps_its_places():
+    with create_empty_database() as database_url:
+        engine = create_database_engine(database_url)
+        migrate_database(engine, "0010")
+        with Session(engine) as session:
+            insert_place(session, name="Pilpan laavu")
+
+        migrate_database(engine)
+
+        assert list_visible(engine, column="name") == ["Pilpan laavu"]
+        engine.dispose()
 
 
 def test_backup_restores_without_errors(session, database_url):

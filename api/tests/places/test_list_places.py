@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.records import insert_place, insert_route
+from tuvalle.places.enums import MAP_CATEGORIES, Category
 
 
 def get_names(client, query, path="/places"):
@@ -36,6 +37,18 @@ def test_repeated_categories_match_any_of_them(client, session):
         insert_place(session, name=category, category=category)
 
     assert get_names(client, "category=kota&category=sauna") == ["kota", "sauna"]
+
+
+@pytest.mark.parametrize(
+    ("categories", "expected_names"), [(MAP_CATEGORIES, ["kota"]), (Category, ["kota", "parking"])]
+)
+def test_parking_is_listed_only_when_named(client, session, categories, expected_names):
+    for category in ("kota", "parking"):
+        insert_place(session, name=category, category=category)
+
+    query = "&".join(f"category={category}" for category in categories)
+
+    assert get_names(client, query) == expected_names
 
 
 def test_parking_is_left_out_by_default(client, session):

@@ -13,7 +13,7 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from tuvalle.places.enums import Category
+from tuvalle.places.enums import MAP_CATEGORIES, Category
 from tuvalle.routes.enums import RouteType
 
 TILE_ZOOM = 7
@@ -21,10 +21,7 @@ TILE_ZOOM = 7
 POSITION_BITS = 24
 TILE_POSITION_BITS = POSITION_BITS - TILE_ZOOM
 
-MARKER_KINDS: list[Category | RouteType] = [
-    *(category for category in Category if category != Category.PARKING),
-    *RouteType,
-]
+MARKER_KINDS: list[Category | RouteType] = [*MAP_CATEGORIES, *RouteType]
 
 # Bit N of the flags is "yes" for the Nth `Attribute`, and bit NO_FLAGS_SHIFT + N is "no".
 NO_FLAGS_SHIFT = 8

@@ -13,13 +13,13 @@ from tuvalle.search.bundled_names import load_bundled_names
 MIGRATIONS_DIRECTORY = Path(__file__).parent
 
 
-def migrate_database(engine: Engine) -> None:
-    """Upgrade the schema and load the bundled place names, in one transaction."""
+def migrate_database(engine: Engine, revision: str = "head") -> None:
+    """Upgrade the schema to `revision` and load the bundled place names, in one transaction."""
     config = Config()
     config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
     with engine.begin() as connection:
         config.attributes["connection"] = connection
-        command.upgrade(config, "head")
+        command.upgrade(config, revision)
         load_bundled_names(connection)
 
 

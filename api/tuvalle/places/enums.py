@@ -25,6 +25,9 @@ class Category(StrEnum):
     PARKING = "parking"
 
 
+MAP_CATEGORIES = [category for category in Category if category != Category.PARKING]
+
+
 class AccessType(StrEnum):
     OPEN = "open"
     DAY_USE = "day_use"

@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from typing import Any, TypeVar
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session, joinedload
 
 from tuvalle.errors import NotFoundError
-from tuvalle.places.enums import Category
+from tuvalle.places.enums import MAP_CATEGORIES, Category
 from tuvalle.places.listing import find_record_ids, load_records
 from tuvalle.places.models import Place
 from tuvalle.places.schemas import PlaceQuery, PlaceSummary
@@ -33,22 +34,33 @@ def get_record(session: Session, model: type[RecordT], record_id: int) -> Record
     return record
 
 
+def get_loaded_columns(place: Place) -> dict[str, Any]:
+    """Pydantic reads a dictionary five times faster than the attributes of a mapped object."""
+    columns = vars(place)
+    return columns | {"provider": vars(place.provider)} if "provider" in columns else columns
+
+
 def serialize_places(
     session: Session, places: Sequence[Place], schema: type[PlaceSchemaT]
 ) -> list[PlaceSchemaT]:
     """Return `places` as `schema`, with their ratings."""
     ratings = load_ratings(session, [place.id for place in places])
-    items = [schema.model_validate(place) for place in places]
+    items = [schema.model_validate(get_loaded_columns(place)) for place in places]
     for place, item in zip(places, items, strict=True):
         if place.id in ratings:
             item.rating_avg, item.rating_count = ratings[place.id]
     return items
 
 
+def build_category_condition(categories: Sequence[Category]) -> ColumnElement[bool]:
+    if not categories or set(categories) == set(MAP_CATEGORIES):
+        # This form matches a partial index, which counts the places without reading a category.
+        return Place.category != Category.PARKING
+    return Place.category.in_(categories)
+
+
 def find_places(session: Session, query: PlaceQuery) -> Page[PlaceSummary]:
-    category_condition = (
-        Place.category.in_(query.category) if query.category else Place.category != Category.PARKING
-    )
+    category_condition = build_category_condition(query.category)
     ids, total_count = find_record_ids(session, Place, query, category_condition)
     return Page(
         items=serialize_places(session, load_records(session, Place, ids), PlaceSummary),
