@@ -54,6 +54,10 @@ def test_reads_firewood(text, expected):
     assert read_firewood(split_sentences(text)) is expected
 
 
+def test_repeated_ambiguous_word_does_not_stall_the_reader():
+    assert read_firewood(["puut" + " lähevaja" * 100 + " x"]) is None
+
+
 @given(st.lists(st.sampled_from(FIREWOOD_YES)), st.sampled_from(FIREWOOD_NO), st.randoms())
 def test_text_with_a_denial_never_reads_as_firewood(affirmations, denial, random):
     paragraphs = [*affirmations, denial]

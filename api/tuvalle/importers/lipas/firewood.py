@@ -47,10 +47,11 @@ WOOD_CONTEXT = (
     r"|(?:ja|sekä|myös|on|löytyy|löytyvät|toimittaa|\w+(?:ll[aäe]|ss[aä]|vajan)) )"
 )
 CLAUSE_END = r"(?=$|\s*[,;+&(/]| (?:ja|sekä)\b)"
+# Bounded, because a word can match two alternatives and backtracking is then exponential.
 AFFIRMATIVE_TAIL = (
     r"(?::? (?:on|ovat|löytyy|löytyvät|toiminnassa|järjestetty|pelaa|valmiina|valmiiksi|saatavilla"
     r"|tarjolla|pilkottu\w*|ympäri ?vuoden|(?:retkeilijöiden|vapaaseen)\b.*"
-    r"|(?:lähe|vierei)\w+|\w*(?:liiteri|vaja)(?:s[st][aä])?))*"
+    r"|(?:lähe|vierei)\w+|\w*(?:liiteri|vaja)(?:s[st][aä])?)){0,8}"
 )
 SUPPLIED = compile_words(
     rf"(?:(?:poltto)?puu ?huolto\b|{WOOD_CONTEXT}{WOOD}|{SHED}){AFFIRMATIVE_TAIL}{CLAUSE_END}",
