@@ -59,3 +59,7 @@ def test_oversized_body_is_refused(client, content):
     )
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+def test_only_the_upload_path_has_the_limit_of_a_photo(client):
+    assert client.patch("/lists/photos", json=" " * 70_000).status_code == 413

@@ -71,7 +71,8 @@ def create_api() -> FastAPI:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(
-        BodyLimitMiddleware, max_bytes_by_path_suffix={"/photos": photos.MAX_BODY_BYTES}
+        BodyLimitMiddleware,
+        max_bytes_by_path_pattern={"/places/[^/]+/photos": photos.MAX_BODY_BYTES},
     )
     app.add_middleware(GZipMiddleware, compresslevel=4)
     # Sessions are bearer tokens, never cookies, so another origin gains no one's credentials.

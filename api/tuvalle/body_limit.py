@@ -1,5 +1,6 @@
 """Refuses an oversized request body before it is read whole."""
 
+import re
 from collections.abc import Mapping
 from http import HTTPStatus
 
@@ -12,13 +13,13 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 
 
 class BodyLimitMiddleware:
-    def __init__(self, app: ASGIApp, max_bytes_by_path_suffix: Mapping[str, int]) -> None:
+    def __init__(self, app: ASGIApp, max_bytes_by_path_pattern: Mapping[str, int]) -> None:
         self.app = app
-        self.max_bytes_by_path_suffix = max_bytes_by_path_suffix
+        self.max_bytes_by_path_pattern = max_bytes_by_path_pattern
 
     def get_max_bytes(self, path: str) -> int:
-        for suffix, max_bytes in self.max_bytes_by_path_suffix.items():
-            if path.endswith(suffix):
+        for pattern, max_bytes in self.max_bytes_by_path_pattern.items():
+            if re.fullmatch(pattern, path):
                 return max_bytes
         return DEFAULT_MAX_BODY_BYTES
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tuvalle.search.enums import LocationKind, SearchLanguage
 from tuvalle.search.inflection import Case, generate_name_forms
-from tuvalle.search.models import Location, LocationSpelling
+from tuvalle.search.models import MAX_NAME_LENGTH, Location, LocationSpelling
 from tuvalle.search.municipalities import load_regions
 from tuvalle.search.schemas import DEFAULT_RADIUS_KM, GeocodeQuery, NamedLocation
 from tuvalle.search.text import fold_text
@@ -24,7 +24,12 @@ class NameMatch(NamedTuple):
 
 def match_names(session: Session, phrases: Collection[str]) -> dict[str, NameMatch]:
     """Return the name that each of the folded `phrases` is a form of, where there is one."""
-    stems = {phrase[:length] for phrase in phrases for length in range(1, len(phrase) + 1)}
+    # Folding can expand one character to fifteen, so the input limit does not bound a phrase.
+    stems = {
+        phrase[:length]
+        for phrase in phrases
+        for length in range(1, min(len(phrase), MAX_NAME_LENGTH) + 1)
+    }
     rows = session.execute(
         select(LocationSpelling.spelling, func.min(LocationSpelling.location_id) < 0)
         .where(LocationSpelling.stem == any_(literal(list(stems), ARRAY(Text))))

@@ -9,13 +9,13 @@ from tuvalle.coordinates import FINLAND_BOUNDS, Position
 from tuvalle.importers.errors import ImportFailedError
 from tuvalle.search.bundled_names import read_bundled_locations
 from tuvalle.search.enums import LocationKind
+from tuvalle.search.models import MAX_NAME_LENGTH
 from tuvalle.search.municipalities import load_municipality_names
 from tuvalle.search.storage import LocationRecord
 
 GAZETTEER_COLUMN_COUNT = 19
 POSTAL_COLUMN_COUNT = 12
 COUNTRY_CODES = ("FI", "AX")
-MAX_NAME_LENGTH = 100
 # About 11 km. Namesakes closer than this are one location to someone searching around it.
 DUPLICATE_DISTANCE_DEGREES = 0.1
 

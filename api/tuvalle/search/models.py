@@ -3,6 +3,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tuvalle.database import Base
 from tuvalle.search.enums import LocationKind
 
+MAX_NAME_LENGTH = 100
+
 
 class Location(Base):
     """A named point of the gazetteer. Bundled rows have negative ids, imported rows positive."""
