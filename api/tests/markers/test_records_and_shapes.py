@@ -29,6 +29,12 @@ def test_hidden_and_unknown_records_are_left_out(client, session):
     assert response.json() == {"places": [], "routes": []}
 
 
+def test_duplicate_of_a_hidden_place_is_left_out(client, session):
+    duplicate = insert_place(session, merged_into_id=insert_place(session, hidden=True).id)
+
+    assert client.get("/markers/records", params={"placeId": duplicate.id}).json()["places"] == []
+
+
 def test_route_line_is_clipped_to_the_bbox(client, session):
     insert_route(session, parts=[[(27.7, 62.9), (27.7, 64)]])
 

@@ -1,3 +1,5 @@
+from collections.abc import Sequence
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -12,7 +14,7 @@ from tuvalle.markers.tiles import TileSet
 from tuvalle.places.listing import load_records
 from tuvalle.places.models import Place, Provider
 from tuvalle.places.schemas import PlaceSummary
-from tuvalle.places.service import serialize_places
+from tuvalle.places.service import RecordT, serialize_places
 from tuvalle.routes.models import Route
 from tuvalle.routes.schemas import RouteSummary
 
@@ -27,9 +29,19 @@ def describe_dataset(session: Session, tile_set: TileSet) -> Dataset:
     )
 
 
+def load_readable_records(
+    session: Session, model: type[RecordT], ids: Sequence[int]
+) -> list[RecordT]:
+    """Leave out the hidden records, and the duplicates that were merged into one."""
+    records = [record for record in load_records(session, model, ids) if not record.hidden]
+    target_ids = [record.merged_into_id for record in records if record.merged_into_id]
+    hidden_ids = {target.id for target in load_records(session, model, target_ids) if target.hidden}
+    return [record for record in records if record.merged_into_id not in hidden_ids]
+
+
 def load_marker_records(session: Session, query: MarkerRecordsQuery) -> MarkerRecords:
-    places = [place for place in load_records(session, Place, query.place_id) if not place.hidden]
-    routes = [route for route in load_records(session, Route, query.route_id) if not route.hidden]
+    places = load_readable_records(session, Place, query.place_id)
+    routes = load_readable_records(session, Route, query.route_id)
     return MarkerRecords(
         places=serialize_places(session, places, PlaceSummary),
         routes=[RouteSummary.model_validate(route) for route in routes],
