@@ -81,11 +81,11 @@ def test_reads_the_wfs_field_names(engine, run_import, respx_mock):
 
 
 @pytest.mark.parametrize("marker", [{"numberMatched": 41}, {"exceededTransferLimit": True}])
-def test_refuses_a_cut_answer(run_import, respx_mock, marker):
+def test_refuses_a_truncated_response(run_import, respx_mock, marker):
     collection = {"type": "FeatureCollection", "features": [build_park()], **marker}
     respx_mock.get(SERVICE_URL).mock(httpx.Response(200, json=collection))
 
     result = run_import("parks", "--url", SERVICE_URL)
 
     assert result.exit_code == 1
-    assert "cut its answer at 1 features" in result.output
+    assert "truncated its response at 1 features" in result.output

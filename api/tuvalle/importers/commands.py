@@ -55,7 +55,7 @@ LayerName = Annotated[str | None, typer.Option(help="Read only this layer or she
 DryRun = Annotated[bool, typer.Option("--dry-run", help="Print the summary and change nothing.")]
 AllowMassRetirement = Annotated[
     bool,
-    typer.Option("--allow-mass-retirement", help="Accept a source that lost a large share."),
+    typer.Option("--allow-mass-retirement", help="Accept a source that lost many records."),
 ]
 
 

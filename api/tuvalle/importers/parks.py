@@ -106,9 +106,11 @@ def download_parks(downloader: Downloader, url: str) -> Iterator[SourceRecord]:
         raise ImportFailedError("the parks service returned no feature collection")
     feature_count = len(collection["features"])
     matched_count = collection.get("numberMatched")
-    is_cut = isinstance(matched_count, int) and matched_count > feature_count
-    if is_cut or collection.get("exceededTransferLimit"):
-        raise ImportFailedError(f"the parks service cut its answer at {feature_count} features")
+    is_truncated = isinstance(matched_count, int) and matched_count > feature_count
+    if is_truncated or collection.get("exceededTransferLimit"):
+        raise ImportFailedError(
+            f"the parks service truncated its response at {feature_count} features"
+        )
     with tempfile.TemporaryDirectory() as directory:
         path = Path(directory, "parks.geojson")
         path.write_bytes(orjson.dumps(collection))

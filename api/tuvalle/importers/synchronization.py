@@ -12,11 +12,11 @@ from tuvalle.importers.errors import ImportFailedError
 from tuvalle.importers.records import CHILD_ID_SEPARATOR
 from tuvalle.importers.staging import RecordTable
 
-MAX_RETIRED_SHARE = 0.2
+MAX_RETIRED_RATIO = 0.2
 # A small provider may lose up to half of its records, as long as they are this few.
 SMALL_RETIRED_COUNT = 5
 # One category can vanish from a large source without changing its total by much.
-MAX_RETIRED_SHARE_OF_KIND = 0.5
+MAX_RETIRED_RATIO_OF_KIND = 0.5
 SMALL_RETIRED_COUNT_OF_KIND = 20
 
 
@@ -100,10 +100,10 @@ def refuse_mass_retirement(
 ) -> None:
     total_count = sum(previous_counts.values())
     small_count = min(SMALL_RETIRED_COUNT, math.ceil(total_count / 2))
-    if len(retired_kinds) > max(total_count * MAX_RETIRED_SHARE, small_count):
+    if len(retired_kinds) > max(total_count * MAX_RETIRED_RATIO, small_count):
         raise build_loss_error(len(retired_kinds), total_count, table.name)
     for kind, previous_count in previous_counts.items():
-        limit = max(previous_count * MAX_RETIRED_SHARE_OF_KIND, SMALL_RETIRED_COUNT_OF_KIND)
+        limit = max(previous_count * MAX_RETIRED_RATIO_OF_KIND, SMALL_RETIRED_COUNT_OF_KIND)
         if retired_kinds.count(kind) > limit:
             raise build_loss_error(
                 retired_kinds.count(kind), previous_count, f"{kind} {table.name}"

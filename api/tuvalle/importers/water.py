@@ -14,7 +14,7 @@ from tuvalle.importers.files.layers import ReadOptions, read_rows_in_batches
 from tuvalle.importers.finland import FINLAND_OUTLINE, build_outside_error
 from tuvalle.importers.records import ProviderRecord, SkippedRecord
 from tuvalle.importers.staging import copy_rows
-from tuvalle.importers.synchronization import MAX_RETIRED_SHARE
+from tuvalle.importers.synchronization import MAX_RETIRED_RATIO
 from tuvalle.importers.transaction import begin_import
 
 # Saimaa has hundreds of thousands of vertices; small pieces keep each distance test fast.
@@ -100,10 +100,10 @@ def refuse_water_loss(connection: Connection, file_key: dict[str, str]) -> None:
         SELECT (SELECT sum(ST_Area(geometry)) FROM staged_pieces) / sum(ST_Area(geometry))
         FROM water_areas WHERE provider_name = :provider_name AND file_name = :file_name
     """)
-    remaining_share = connection.scalar(statement, file_key)
-    if remaining_share is not None and remaining_share < 1 - MAX_RETIRED_SHARE:
+    remaining_ratio = connection.scalar(statement, file_key)
+    if remaining_ratio is not None and remaining_ratio < 1 - MAX_RETIRED_RATIO:
         raise ImportFailedError(
-            f"{file_key['file_name']} lost {1 - remaining_share:.0%} of its water area. If that is "
+            f"{file_key['file_name']} lost {1 - remaining_ratio:.0%} of its water area. If that is "
             "intended, run again with --allow-mass-retirement"
         )
 

@@ -18,7 +18,7 @@ def find_following_targets(segments: Sequence[Segment], index: int) -> list[Segm
         if segment.role is Role.AND:
             is_open = True
         elif segment.role in TRANSPARENT_ROLES:
-            # After a first target, "and near X" starts a new wish.
+            # After a first target, "and near X" starts a new condition.
             is_open = is_open and not (targets and segment.role is not Role.FILLER)
         elif segment.role in (Role.UNKNOWN, Role.UNSUPPORTED) and not targets:
             # "no barking dogs" still negates dogs, but "no crowds near Kuopio" keeps Kuopio.

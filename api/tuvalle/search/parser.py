@@ -120,7 +120,7 @@ def parse_sentence(session: Session, request: ParseRequest) -> ParseResult:
     radius_km = radius.distance_km if radius else near.radius_km if near else DEFAULT_RADIUS_KM
     for candidate in candidates if radius else ():
         candidate.radius_km = radius_km
-    wants_user_location = radius is not None or locations.refers_to_user_location(segments)
+    uses_user_location = radius is not None or locations.refers_to_user_location(segments)
 
     terms = [segment.term for segment in segments]
     understood = [*choice.segments, *unresolved, radius]
@@ -136,7 +136,7 @@ def parse_sentence(session: Session, request: ParseRequest) -> ParseResult:
             route_types=list(dict.fromkeys(item for term in terms for item in term.route_types)),
             attributes=list(dict.fromkeys(item for term in terms for item in term.attributes)),
             near=near,
-            near_user_location=wants_user_location and not near and not unresolved,
+            near_user_location=uses_user_location and not near and not unresolved,
             radius_km=radius_km,
         ),
         keywords=get_source_text(text, keywords) if keywords else None,

@@ -16,7 +16,7 @@ from tuvalle.places.enums import AccessType, Category
 
 SIMILAR_NAME_DISTANCE_M = 150
 GENERIC_NAME_DISTANCE_M = 50
-SAME_SPOT_DISTANCE_M = 10
+SAME_POSITION_DISTANCE_M = 10
 # Two providers put the marker of one park wherever they like.
 PARK_DISTANCE_M = 50_000
 MIN_NAME_SIMILARITY = 85
@@ -62,11 +62,11 @@ def match_places(first: PlaceCandidate, second: PlaceCandidate, distance_m: floa
     is_identical_name = first.name.casefold() == second.name.casefold()
     is_similar_name = has_similar_name(first_name, second_name)
     if first.category != second.category:
-        is_match = is_identical_name and distance_m <= SAME_SPOT_DISTANCE_M
+        is_match = is_identical_name and distance_m <= SAME_POSITION_DISTANCE_M
     elif is_similar_name:
         is_match = distance_m <= SIMILAR_NAME_DISTANCE_M or first.category == Category.NATIONAL_PARK
     elif first_name and second_name:
-        is_match = distance_m <= SAME_SPOT_DISTANCE_M
+        is_match = distance_m <= SAME_POSITION_DISTANCE_M
     else:
         is_match = distance_m <= GENERIC_NAME_DISTANCE_M
     has_different_names = not (is_identical_name or is_similar_name)
