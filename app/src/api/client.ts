@@ -41,5 +41,9 @@ export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise
             error?.message ?? `HTTP status ${response.status}`,
         );
     }
+    // On Android, `fetch` returns the part of a body that arrived before the connection failed.
+    if (data === undefined && response.status !== 204) {
+        throw new NetworkError(`The response with status ${response.status} has no body`);
+    }
     return data as Data;
 }
