@@ -3,7 +3,7 @@ import '@rnmapbox/maps/setup-jest';
 import Mapbox, { MapView, RasterDemSource, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { buildFeatureCollection, buildPointFeature } from '../components/MapCanvas/features';
 import { buildMarkerLayer } from '../components/MapCanvas/layers';
@@ -17,6 +17,7 @@ const OVERLAY = {
     data: buildFeatureCollection([FAR, NEAR]),
     layers: [buildMarkerLayer('markers')],
 };
+const VIEWPORT = { center: { lat: 62, lon: 27 }, zoom: 10, heading: 0, bounds: [26, 61, 28, 63] };
 
 function buildMapState(pitch = 0, isGestureActive = false) {
     return {
@@ -68,12 +69,30 @@ test('reports the bounds as west, south, east, north', async () => {
 
     act(() => map.props.onMapIdle(buildMapState()));
 
-    expect(onCameraIdle).toHaveBeenCalledWith({
-        center: { lat: 62, lon: 27 },
-        zoom: 10,
-        heading: 0,
-        bounds: [26, 61, 28, 63],
-    });
+    expect(onCameraIdle).toHaveBeenCalledWith(VIEWPORT);
+});
+
+test('an idle event after new data, with the camera at rest, is not reported', async () => {
+    const onCameraIdle = jest.fn();
+    const map = await renderMap({ onCameraIdle });
+
+    act(() => map.props.onMapIdle(buildMapState()));
+    act(() => map.props.onMapIdle(buildMapState()));
+
+    expect(onCameraIdle).toHaveBeenCalledTimes(1);
+});
+
+test('on iOS the first viewport is reported without waiting for tiles', async () => {
+    const onCameraIdle = jest.fn();
+    const map = await renderMap({ onCameraIdle });
+    const { center, zoom, bounds } = buildMapState().properties;
+    jest.spyOn(map.instance, 'getCenter').mockResolvedValue(center);
+    jest.spyOn(map.instance, 'getZoom').mockResolvedValue(zoom);
+    jest.spyOn(map.instance, 'getVisibleBounds').mockResolvedValue([bounds.ne, bounds.sw]);
+
+    await act(async () => map.props.onDidFinishLoadingStyle());
+
+    expect(onCameraIdle.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? [VIEWPORT] : []);
 });
 
 test.each([

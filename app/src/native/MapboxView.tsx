@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 
 import { type Camera as CameraValue, MAX_ZOOM, MIN_ZOOM, type Viewport } from '../domain/camera';
 import type { MapViewProps } from '../services/mapView';
@@ -23,7 +24,9 @@ const LOGO_WIDTH = 92;
 // The idle event waits for tiles, which never finish loading on a poor connection.
 const CAMERA_SETTLE_MS = 150;
 
-function toViewport({ properties: { center, zoom, heading, bounds } }: MapState): Viewport {
+type CameraState = MapState['properties'];
+
+function toViewport({ center, zoom, heading, bounds }: CameraState): Viewport {
     return {
         center: { lat: center[1], lon: center[0] },
         zoom,
@@ -42,8 +45,11 @@ function toCameraStop({ center, zoom, heading }: CameraValue): {
 
 export function MapboxView(props: MapViewProps): ReactElement | null {
     const { ref, initialCamera, overlays, insets, hasEffects, isOnline, isRotationEnabled } = props;
+    const mapRef = useRef<MapView>(null);
     const cameraRef = useRef<Camera>(null);
     const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+    // Undefined before the first camera event, and null during a move.
+    const restingBounds = useRef<Viewport['bounds'] | null>(undefined);
     const [isInitialized, setIsInitialized] = useState(false);
     const [defaultCamera, setDefaultCamera] = useState(() => toCameraStop(initialCamera));
     const [isTilted, setIsTilted] = useState(false);
@@ -75,19 +81,41 @@ export function MapboxView(props: MapViewProps): ReactElement | null {
         },
     }));
 
-    function handleIdle(state: MapState): void {
+    function handleIdle(camera: CameraState): void {
         clearTimeout(settleTimer.current);
-        setIsTilted(state.properties.pitch > 0);
-        props.onCameraIdle?.(toViewport(state));
+        setIsTilted(camera.pitch > 0);
+        const viewport = toViewport(camera);
+        // Mapbox also goes idle after drawing new data, such as each fix.
+        if (!shallowEqual(viewport.bounds, restingBounds.current)) {
+            restingBounds.current = viewport.bounds;
+            props.onCameraIdle?.(viewport);
+        }
     }
 
-    function handleCameraChange(state: MapState): void {
-        if (state.gestures.isGestureActive) {
+    function handleCameraChange({ properties: camera, gestures }: MapState): void {
+        if (gestures.isGestureActive) {
             props.onUserMove?.();
         }
-        props.onCameraChange?.(toViewport(state));
+        restingBounds.current = null;
+        props.onCameraChange?.(toViewport(camera));
         clearTimeout(settleTimer.current);
-        settleTimer.current = setTimeout(() => handleIdle(state), CAMERA_SETTLE_MS);
+        settleTimer.current = setTimeout(() => handleIdle(camera), CAMERA_SETTLE_MS);
+    }
+
+    /** iOS sets the initial camera before it sends camera events, so only idle would report it. */
+    async function reportInitialCamera(): Promise<void> {
+        const map = mapRef.current;
+        if (Platform.OS === 'ios' && map) {
+            const [center, zoom, [ne, sw]] = await Promise.all([
+                map.getCenter(),
+                map.getZoom(),
+                map.getVisibleBounds(),
+            ]);
+            if (restingBounds.current === undefined) {
+                const { heading } = defaultCamera;
+                handleIdle({ center, zoom, heading, pitch: 0, bounds: { ne, sw } });
+            }
+        }
     }
 
     if (!isInitialized) {
@@ -100,6 +128,7 @@ export function MapboxView(props: MapViewProps): ReactElement | null {
     const left = insets.left + ORNAMENT_MARGIN;
     return (
         <MapView
+            ref={mapRef}
             style={StyleSheet.absoluteFill}
             styleURL={MAPBOX_STYLE_URL}
             projection="mercator"
@@ -114,7 +143,8 @@ export function MapboxView(props: MapViewProps): ReactElement | null {
             logoPosition={{ bottom, left }}
             attributionPosition={{ bottom, left: left + LOGO_WIDTH }}
             onCameraChanged={handleCameraChange}
-            onMapIdle={handleIdle}
+            onMapIdle={({ properties }) => handleIdle(properties)}
+            onDidFinishLoadingStyle={() => void reportInitialCamera().catch(console.warn)}
             onPress={({ geometry: { coordinates } }) =>
                 props.onPress?.({ lat: coordinates[1], lon: coordinates[0] })
             }
