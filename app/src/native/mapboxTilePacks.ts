@@ -68,10 +68,12 @@ async function isPackComplete(pack: MapboxPack): Promise<boolean> {
     return pack.status().then(isComplete, () => false);
 }
 
-/** `status` discards the handle that `pause` needs, and `resume` restores it. */
+/**
+ * `status` discards the handle that `pause` needs, and `resume` restores it. The two calls go out
+ * together, because iOS discards the new handle as soon as the replaced load has ended.
+ */
 async function stopLoad(pack: MapboxPack | undefined): Promise<void> {
-    await pack?.resume();
-    await pack?.pause();
+    await Promise.all([pack?.resume(), pack?.pause()]);
 }
 
 interface LoadMonitor {

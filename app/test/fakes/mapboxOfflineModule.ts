@@ -89,6 +89,10 @@ export function createFakeOfflineModule({
     }
 
     function startLoad(name: string) {
+        if (platform === 'ios' && runningLoads.has(name)) {
+            // When the replaced load has ended, it clears the handle, which is by then the new one.
+            queueMicrotask(() => cancelHandles.delete(name));
+        }
         failLoad(name, 'Canceled');
         const { completedCount } = getRegion(name);
         // A load with nothing to fetch ends without any event.
