@@ -21,8 +21,12 @@ export const locationTaskAdapter: LocationTaskAdapter = {
                 }
             },
         ),
-    start: ({ intervalMs, notification }) =>
-        Location.startLocationUpdatesAsync(TASK_NAME, {
+    start: async ({ intervalMs, notification }) => {
+        // Android would accept the task and never deliver a fix, not even once they are on.
+        if (!(await Location.hasServicesEnabledAsync())) {
+            throw new Error('Location services are off');
+        }
+        await Location.startLocationUpdatesAsync(TASK_NAME, {
             accuracy: Location.Accuracy.High,
             timeInterval: intervalMs,
             // Both defaults would stop the fixes while the user rests.
@@ -36,7 +40,8 @@ export const locationTaskAdapter: LocationTaskAdapter = {
                 notificationColor: LIGHT_COLORS.chrome,
                 killServiceOnDestroy: false,
             },
-        }),
+        });
+    },
     stop: async () => {
         if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
             await Location.stopLocationUpdatesAsync(TASK_NAME);

@@ -19,7 +19,10 @@ export interface LocationTaskAdapter {
     requestPermission(): Promise<Permission>;
     /** The system keeps the app awake until `listener` resolves. */
     setListener(listener: (fixes: Fix[]) => Promise<void>): void;
-    /** Starts the task or replaces its options. Android rejects it in the background. */
+    /**
+     * Starts the task or replaces its options. Rejects while location services are off, and on
+     * Android in the background.
+     */
     start(options: LocationTaskOptions): Promise<void>;
     /** Does nothing when the task is not running. */
     stop(): Promise<void>;

@@ -110,6 +110,16 @@ test('starting another route discards the progress of the first', async () => {
     });
 });
 
+test('a route that does not fit on the disk is followed all the same', async () => {
+    const { fakes, services } = createTestServices();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(services.keyValues, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+    await services.following.start(ROUTE);
+
+    expect(fakes.locationTask.options.getValue()).toMatchObject({ intervalMs: 2000 });
+});
+
 test('GPS goes off by itself when the user drives away from the finish', async () => {
     const { fakes, walkTo, sendFixes } = await startFollowing();
     await walkTo(1000);

@@ -39,7 +39,7 @@ export interface FollowingService {
     session: Observable<FollowSession | null>;
     /** Resolves when `session` holds what an earlier launch left. */
     restored: Promise<void>;
-    /** Rejects when the route cannot be stored. Needs the foreground location permission. */
+    /** Rejects when the previous route cannot be erased. Needs the foreground location permission. */
     start(route: RouteDetail): Promise<void>;
     stop(): Promise<void>;
     reverse(): Promise<void>;
@@ -130,7 +130,8 @@ export function createFollowingService(dependencies: Dependencies): FollowingSer
         start: async (detail) => {
             try {
                 await clearSession();
-                await writeJson(keyValues, ROUTE_KEY, detail);
+                // On a full disk the route is still followed, until the process ends.
+                await writeJson(keyValues, ROUTE_KEY, detail).catch(console.warn);
                 session.setValue({ route: prepareRoute(detail), state: null });
             } finally {
                 await tracker.reconcile();

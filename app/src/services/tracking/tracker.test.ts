@@ -4,6 +4,8 @@ import { createTracker } from './tracker';
 
 const POSITION = { lat: 62.9, lon: 27.7 };
 
+afterEach(() => jest.useRealTimers());
+
 function createConsumer(intervalMs: number | null, restored: Promise<unknown> = Promise.resolve()) {
     const consumer = {
         intervalMs,
@@ -110,6 +112,21 @@ test('a refused start is reported', async () => {
     await tracker.reconcile();
 
     expect(tracker.hasFailed.getValue()).toBe(true);
+});
+
+test('a refused start is tried again, as location can be switched on without leaving the app', async () => {
+    const { tracker, task } = await setUpTracker();
+    jest.useFakeTimers();
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const start = jest.spyOn(task, 'start').mockRejectedValue(new Error('Location is off'));
+    tracker.addConsumer('following', createConsumer(2_000));
+    await tracker.reconcile();
+
+    start.mockRestore();
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(task.options.getValue()).toMatchObject({ intervalMs: 2_000 });
+    expect(tracker.hasFailed.getValue()).toBe(false);
 });
 
 test('a consumer that fails does not keep the fix from the other', async () => {

@@ -1,11 +1,14 @@
 import type { CoreServices } from '../coreServices';
 import type { Fix } from '../location';
 import { createObservable, type Observable } from '../observable';
+import { createRetryTimer } from '../retryTimer';
 import type { LocationTaskOptions, TrackingAdapters } from './adapters';
 
 // Fixes arrive slightly early or late; an exact comparison would drop every other one.
 const EARLY_FIX_SHARE = 0.2;
 const MAX_EARLY_FIX_MS = 5000;
+// Location can be switched on in the quick settings, of which the app gets no event.
+const RETRY_DELAY_MS = 5000;
 
 function getMinimumGapMs(intervalMs: number): number {
     return intervalMs - Math.min(intervalMs * EARLY_FIX_SHARE, MAX_EARLY_FIX_MS);
@@ -48,6 +51,7 @@ export function createTracker(dependencies: Dependencies): Tracker {
     const consumers = new Map<string, TrackingConsumer>();
     const deliveredTimestamps = new Map<string, number>();
     const hasFailed = createObservable(false);
+    const retryTimer = createRetryTimer(lifetime, RETRY_DELAY_MS, reconcile);
     // Stopping earlier would end a task that a consumer still needs after a relaunch.
     const restored = storeRestored.then(() =>
         Promise.allSettled([...consumers.values()].map((consumer) => consumer.restored)),
@@ -71,6 +75,7 @@ export function createTracker(dependencies: Dependencies): Tracker {
             console.warn(error);
             appliedOptionsJson = undefined;
             hasFailed.setValue(options !== null);
+            retryTimer.schedule();
         }
     }
 
