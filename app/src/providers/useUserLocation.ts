@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { type Fix, getFixIntervalMs, type Permission } from '../services/location';
+import type { Unsubscribe } from '../services/observable';
 import { useAppSelector } from '../store/hooks';
 import { useGuestServices, useObservable } from './services';
 import { useIsForeground } from './useIsForeground';
@@ -15,14 +16,22 @@ export interface UserLocation {
     locate: () => Promise<LocateResult>;
 }
 
+function ignoreChanges(): Unsubscribe {
+    return () => undefined;
+}
+
 /** With `isWatching`, GPS runs while the screen is visible and the permission is granted. */
 export function useUserLocation({ isWatching = false } = {}): UserLocation {
     const { location, locationPermission, lastFix } = useGuestServices();
     const permission = useObservable(locationPermission);
-    const fix = useObservable(lastFix);
     const isBatteryMode = useAppSelector((state) => state.preferences.isBatteryMode);
     const isFocused = useIsFocused();
     const isVisible = useIsForeground() && isFocused;
+    // A covered screen or a locked phone does not render for each fix.
+    const fix = useSyncExternalStore(
+        isVisible ? lastFix.subscribe : ignoreChanges,
+        lastFix.getValue,
+    );
 
     // The permission can change in the system's settings while the app is in the background.
     useEffect(() => {
