@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import english from './locales/en.json';
 
 const BRAND_COLOR = '#264653';
+// App Store Connect refuses a build without a text for each API that a library links. So the camera
+// and motion have one, although the app never asks for them.
 const permissionTexts = english.ios;
 
 /** A store build without these could never load a place or a map. */
@@ -52,6 +54,7 @@ const config: ExpoConfig = {
         permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
         blockedPermissions: [
             'android.permission.ACTIVITY_RECOGNITION',
+            'android.permission.CAMERA',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -73,7 +76,7 @@ const config: ExpoConfig = {
             'expo-image-picker',
             {
                 photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
-                cameraPermission: false,
+                cameraPermission: permissionTexts.NSCameraUsageDescription,
                 microphonePermission: false,
             },
         ],
@@ -84,7 +87,7 @@ const config: ExpoConfig = {
                 locationAlwaysAndWhenInUsePermission:
                     permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                motionUsagePermission: permissionTexts.NSMotionUsageDescription,
                 isIosBackgroundLocationEnabled: true,
                 isAndroidBackgroundLocationEnabled: true,
             },

@@ -38,10 +38,12 @@ test('the Android manifest asks for exactly the permissions that the app uses', 
     ]);
 });
 
-test('Info.plist explains location and photos, and nothing else', () => {
+test('Info.plist has a purpose text for each API that the app or its libraries link', () => {
     assert.deepEqual(permissionKeys, [
+        'NSCameraUsageDescription',
         'NSLocationAlwaysAndWhenInUseUsageDescription',
         'NSLocationWhenInUseUsageDescription',
+        'NSMotionUsageDescription',
         'NSPhotoLibraryUsageDescription',
     ]);
 });

@@ -38,7 +38,7 @@ export function createCoreAdapters(): CoreAdapters {
         shareFile: async ({ name, mimeType, text }) => {
             const file = new File(Paths.cache, name);
             file.create({ overwrite: true });
-            await file.write(text);
+            file.write(text);
             await Sharing.shareAsync(file.uri, { mimeType });
         },
         openUrl: async (url) => {
