@@ -80,7 +80,7 @@ def test_three_parts_at_one_junction_are_a_network_with_every_branch():
     assert (route.topology, route.length_m, len(get_lines(route))) == ("network", 2500, 3)
 
 
-def test_a_branch_from_the_middle_of_a_part_makes_a_network():
+def test_a_long_branch_from_the_middle_of_a_part_makes_a_network():
     assert measure_parts([(0, 0), (2000, 0)], [(700, 0), (700, 500)]).topology == "network"
 
 

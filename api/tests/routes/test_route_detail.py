@@ -6,6 +6,7 @@ from tests.support.records import insert_place, insert_route
 from tuvalle.routes.service import serialize_route_details
 
 STRAIGHT = [(0, 0), (5000, 0)]
+SPUR = [(2000, 0), (2000, 400)]
 
 
 def insert_plane_route(session, *parts):
@@ -68,6 +69,30 @@ def test_the_car_park_of_a_loop_is_at_its_start(client, session):
     insert_place(session, category="parking", **to_columns(-20, 15))
 
     assert get_distances(client, route) == [0]
+
+
+def test_a_branch_is_served_as_the_last_line(client, session):
+    route = insert_plane_route(session, STRAIGHT, SPUR)
+
+    detail = client.get(f"/routes/{route.id}").json()
+
+    assert (detail["lengthM"], detail["branchCount"]) == (5000, 1)
+    assert len(detail["geometry"]["coordinates"]) == 2
+
+
+def test_a_route_without_branches_has_no_branch_count(client, session):
+    route = insert_plane_route(session, STRAIGHT)
+
+    assert "branchCount" not in client.get(f"/routes/{route.id}").json()
+
+
+def test_a_shelter_at_the_end_of_a_spur_is_listed_at_the_junction(client, session):
+    route = insert_plane_route(session, STRAIGHT, SPUR)
+    insert_place(session, **to_columns(2000, 450))
+
+    [place] = client.get(f"/routes/{route.id}").json()["places"]
+
+    assert (place["distanceAlongM"], place["distanceFromRouteM"]) == (2000, 450)
 
 
 def test_a_place_corrected_in_the_database_moves_at_once(client, session):

@@ -2,103 +2,37 @@
 
 from collections.abc import Sequence
 
-import numpy as np
 import shapely
-from scipy.spatial import KDTree
 
 from tuvalle.routes.enums import Topology
+from tuvalle.routes.joining import TOUCH_TOLERANCE_M, join_parts, measure_gap_m, order_lines
+from tuvalle.routes.main_line import find_main_line
 from tuvalle.routes.overlaps import remove_overlaps
-from tuvalle.routes.polyline import FloatArray, Polyline
+from tuvalle.routes.polyline import Polyline, RouteLines
 
-# Ends drawn to meet miss each other by a few metres. Anything wider is a gap.
-TOUCH_TOLERANCE_M = 5.0
 MAX_LOOP_OPENING_M = 50.0
 MAX_LOOP_OPENING_RATIO = 0.1
 
 
-def assemble_lines(parts: Sequence[Polyline]) -> tuple[list[Polyline], Topology]:
-    """Return the route's lines in walking order, and how they relate to each other."""
+def assemble_lines(parts: Sequence[Polyline]) -> tuple[RouteLines, Topology]:
     parts = [part for part in parts if part.length_m > 0] or parts[:1]
     lines = join_parts(remove_overlaps(parts)) if len(parts) > 1 else list(parts)
-    if len(lines) == 1:
-        return lines, Topology.LOOP if is_loop(lines[0]) else Topology.LINE
-    return order_lines(lines), Topology.NETWORK if has_junction(lines) else Topology.SECTIONS
+    route_lines = find_main_line(lines) if len(lines) > 1 else RouteLines(lines, branches=[])
+    if route_lines:
+        return route_lines, classify_sections(route_lines.main)
+    topology = Topology.NETWORK if has_junction(lines) else Topology.SECTIONS
+    return RouteLines(order_lines(lines), branches=[]), topology
 
 
-def get_ends(lines: Sequence[Polyline]) -> FloatArray:
-    """Line `i` starts at row `2 * i` and ends at row `2 * i + 1`; `end ^ 1` is the other end."""
-    return np.vstack([line.projected_vertices[[0, -1]] for line in lines])
-
-
-def pair_ends(parts: Sequence[Polyline]) -> dict[int, int]:
-    """Map each end to the end that continues it. Ends at a junction of three or more get none."""
-    ends = get_ends(parts)
-    partners = {}
-    for end, neighbours in enumerate(KDTree(ends).query_ball_point(ends, TOUCH_TOLERANCE_M)):
-        others = [other for other in neighbours if other // 2 != end // 2]
-        # Both ends of a very short part are near the same neighbours, but make no junction.
-        branch_count = sum(parts[other // 2].length_m > TOUCH_TOLERANCE_M for other in neighbours)
-        if others and branch_count <= 2:
-            partners[end] = others[np.linalg.norm(ends[others] - ends[end], axis=1).argmin()]
-    return {end: partner for end, partner in partners.items() if partners.get(partner) == end}
-
-
-def join_parts(parts: Sequence[Polyline]) -> list[Polyline]:
-    partners = pair_ends(parts)
-    free_ends = [end for end in range(2 * len(parts)) if end not in partners]
-    visited: set[int] = set()
-    lines = []
-    # The parts left after the free ends form closed rings.
-    for first_end in [*free_ends, *range(0, 2 * len(parts), 2)]:
-        entry_ends = []
-        end: int | None = first_end
-        while end is not None and end // 2 not in visited:
-            visited.add(end // 2)
-            entry_ends.append(end)
-            end = partners.get(end ^ 1)
-        if entry_ends:
-            lines.append(concatenate_lines(orient_lines(parts, entry_ends)))
-    return lines
-
-
-def concatenate_lines(lines: Sequence[Polyline]) -> Polyline:
-    if len(lines) == 1:
-        return lines[0]
-    vertices = np.vstack([line.vertices for line in lines])
-    is_new = np.diff(vertices[:, :2], axis=0, prepend=np.nan).any(axis=1)
-    return Polyline(vertices[is_new])
-
-
-def orient_lines(lines: Sequence[Polyline], entry_ends: Sequence[int]) -> list[Polyline]:
-    """Return the chain entered at `entry_ends`, in the direction that most of it was drawn in."""
-    forward_m = sum(lines[end // 2].length_m * (-1 if end % 2 else 1) for end in entry_ends)
-    if forward_m < 0:
-        entry_ends = [end ^ 1 for end in reversed(entry_ends)]
-    return [lines[end // 2].reverse() if end % 2 else lines[end // 2] for end in entry_ends]
-
-
-def order_lines(lines: Sequence[Polyline]) -> list[Polyline]:
-    """Grow a chain from the longest line, adding the nearest line at either end of the chain."""
-    ends = get_ends(lines)
-    longest = max(range(len(lines)), key=lambda index: lines[index].length_m)
-    entry_ends = [2 * longest]
-    is_used = np.arange(len(ends)) // 2 == longest
-    while not is_used.all():
-        chain_ends = ends[[entry_ends[-1] ^ 1, entry_ends[0]]]
-        gaps_m = np.linalg.norm(ends - chain_ends[:, None], axis=2)
-        gaps_m[:, is_used] = np.inf
-        is_at_start, end = divmod(int(gaps_m.argmin()), len(ends))
-        entry_ends = [end ^ 1, *entry_ends] if is_at_start else [*entry_ends, end]
-        is_used[[end, end ^ 1]] = True
-    return orient_lines(lines, entry_ends)
+def classify_sections(sections: Sequence[Polyline]) -> Topology:
+    if len(sections) > 1:
+        return Topology.SECTIONS
+    [line] = sections
+    max_opening_m = min(MAX_LOOP_OPENING_M, MAX_LOOP_OPENING_RATIO * line.length_m)
+    return Topology.LOOP if measure_gap_m(line, line) <= max_opening_m else Topology.LINE
 
 
 def has_junction(lines: Sequence[Polyline]) -> bool:
     shapes = [line.projected_line for line in lines]
     first, second = shapely.STRtree(shapes).query(shapes, "dwithin", TOUCH_TOLERANCE_M)
     return bool((first != second).any())
-
-
-def is_loop(line: Polyline) -> bool:
-    opening_m = float(np.linalg.norm(line.projected_vertices[-1] - line.projected_vertices[0]))
-    return opening_m <= min(MAX_LOOP_OPENING_M, MAX_LOOP_OPENING_RATIO * line.length_m)

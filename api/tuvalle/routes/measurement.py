@@ -18,6 +18,7 @@ class RouteMeasurement:
     """The fields are named after their columns in `routes`."""
 
     geometry: shapely.MultiLineString
+    branch_count: int
     topology: Topology
     lat: float
     lon: float
@@ -29,13 +30,14 @@ class RouteMeasurement:
 
 def measure_route(parts: Sequence[NDArray[np.float64]]) -> RouteMeasurement:
     """Each part has rows of longitude, latitude and elevation; an unknown elevation is NaN."""
-    lines, topology = assemble_lines([Polyline(part) for part in parts])
+    (lines, branches), topology = assemble_lines([Polyline(part) for part in parts])
     elevation = measure_elevation(lines)
     start_lon, start_lat = lines[0].vertices[0, :2].tolist()
     return RouteMeasurement(
         geometry=shapely.multilinestrings(
-            [shapely.linestrings(line.vertices[:, :2]) for line in lines]
+            [shapely.linestrings(line.vertices[:, :2]) for line in [*lines, *branches]]
         ),
+        branch_count=len(branches),
         topology=topology,
         lat=start_lat,
         lon=start_lon,

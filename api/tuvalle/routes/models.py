@@ -15,6 +15,8 @@ class Route(MapRecord):
     geometry: Mapped[shapely.MultiLineString] = mapped_column(
         Geometry("MultiLineString"), deferred=True
     )
+    # The last lines of `geometry` are spurs and alternatives, which the metrics leave out.
+    branch_count: Mapped[int] = mapped_column(default=0)
     topology: Mapped[Topology]
     length_m: Mapped[int]
     ascent_m: Mapped[int | None]

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from functools import cached_property
+from typing import NamedTuple
 
 import numpy as np
 import shapely
@@ -46,7 +47,23 @@ class Polyline:
         columns = [np.interp(distances_m, self.distances_m, column) for column in self.vertices.T]
         return np.column_stack(columns)
 
+    def locate(self, points: NDArray[np.object_]) -> tuple[list[float], list[float]]:
+        """Return the distance along the line, and from it, of each projected Shapely point."""
+        steps = np.hypot(*np.diff(self.projected_vertices, axis=0).T)
+        distances_m = np.interp(
+            shapely.line_locate_point(self.projected_line, points),
+            np.concatenate([[0.0], np.cumsum(steps)]),
+            self.distances_m,
+        )
+        return distances_m.tolist(), shapely.distance(self.projected_line, points).tolist()
+
     def cut(self, start_m: float, end_m: float) -> "Polyline":
         is_inside = (self.distances_m > start_m) & (self.distances_m < end_m)
         first, last = self.interpolate(np.array([start_m, end_m]))
         return Polyline(np.vstack([first, self.vertices[is_inside], last]))
+
+
+class RouteLines(NamedTuple):
+    # What the metrics cover, in walking order, with a gap between each two. All of a network.
+    main: list[Polyline]
+    branches: list[Polyline]

@@ -28,12 +28,17 @@ class RouteGeometry(ApiModel):
 
 class RoutePlace(PlaceSummary):
     distance_along_m: int = Field(description="At the first pass; gaps are not counted.")
-    distance_from_route_m: int
+    distance_from_route_m: int = Field(description="From the main line, not from a branch.")
 
 
 class RouteDetail(RouteSummary, RecordProvenance):
     description: str | None
     geometry: RouteGeometry
+    branch_count: int = Field(
+        description="The last lines of `geometry` are spurs and alternatives, which no length, "
+        "distance or elevation includes. Absent when there are none.",
+        exclude_if=lambda branch_count: branch_count == 0,
+    )
     elevation_profile: list[list[float]] | None = Field(
         description="Pairs of distance along the route and elevation, in metres."
     )

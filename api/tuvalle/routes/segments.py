@@ -9,6 +9,9 @@ from numpy.typing import NDArray
 
 from tuvalle.routes.polyline import FloatArray, Polyline
 
+# The tree holds runs of segments: a Shapely object for each segment costs more than any search.
+RUN_LENGTH = 8
+
 
 @dataclass(frozen=True)
 class SegmentMatches:
@@ -30,13 +33,20 @@ class SegmentIndex:
         self.line_indexes = np.repeat(
             np.arange(len(lines)), [len(line.vertices) - 1 for line in lines]
         )
-        self.tree = shapely.STRtree(shapely.linestrings(np.stack([self.starts, self.ends], axis=1)))
+        run_starts = np.arange(0, len(self.starts), RUN_LENGTH)
+        lower_corners = np.minimum.reduceat(np.minimum(self.starts, self.ends), run_starts)
+        upper_corners = np.maximum.reduceat(np.maximum(self.starts, self.ends), run_starts)
+        self.tree = shapely.STRtree(shapely.box(*lower_corners.T, *upper_corners.T))
 
     def find_matches(self, points: FloatArray, radius_m: float) -> SegmentMatches:
         """Return the segments within `radius_m` of each projected point, by point and segment."""
         boxes = shapely.box(*(points - radius_m).T, *(points + radius_m).T)
         pairs = self.tree.query(boxes)
-        point_indexes, segment_indexes = pairs[:, np.lexsort(pairs[::-1])]
+        run_point_indexes, run_indexes = pairs[:, np.lexsort(pairs[::-1])]
+        segment_indexes = (run_indexes[:, None] * RUN_LENGTH + np.arange(RUN_LENGTH)).ravel()
+        is_segment = segment_indexes < len(self.starts)
+        point_indexes = np.repeat(run_point_indexes, RUN_LENGTH)[is_segment]
+        segment_indexes = segment_indexes[is_segment]
 
         directions = self.ends[segment_indexes] - self.starts[segment_indexes]
         relative = points[point_indexes] - self.starts[segment_indexes]

@@ -247,6 +247,60 @@ describe('off route', () => {
     });
 });
 
+describe('a line with a spur', () => {
+    const followWithSpur = (overrides: Partial<RouteDetail> = {}) =>
+        follow([LINE, '3000,0 3000,800'], { branchCount: 1, lengthM: 10_000, ...overrides });
+
+    test('walking the spur raises no warning and keeps the figures of the junction', () => {
+        const hike = followWithSpur();
+
+        hike.walk('2000,0 3000,0 3000,400');
+
+        expect(hike.isOffRoute()).toBe(false);
+        expect(hike.getProgress()).toMatchObject({ doneM: 3000, remainingM: 7000 });
+    });
+
+    test('far along the spur there is no progress', () => {
+        const hike = followWithSpur();
+
+        hike.walk('2000,0 3000,0 3000,600');
+
+        expect([hike.isOffRoute(), hike.getProgress()]).toEqual([false, null]);
+    });
+
+    test('progress continues in the same direction after the spur', () => {
+        const hike = followWithSpur();
+
+        hike.walk('4000,0 3000,0 3000,800 3000,0 2900,0');
+
+        expect(hike.getProgress()?.remainingM).toBe(2900);
+    });
+
+    test('leaving the spur raises the warning', () => {
+        const hike = followWithSpur();
+
+        hike.walk('3000,0 3000,400 3200,400');
+
+        expect(hike.isOffRoute()).toBe(true);
+    });
+
+    test('the shelter at its end is next at the junction', () => {
+        const hike = followWithSpur({ places: [buildRoutePlace('Laavu', [3000, 800])] });
+
+        hike.walk('0,0 1000,0');
+
+        expect(hike.getProgress()?.nextPlace?.distanceM).toBeCloseTo(2000, -1);
+    });
+
+    test('the route finishes at the end of the main line', () => {
+        const hike = followWithSpur();
+
+        hike.walk('9000,0 10000,0');
+
+        expect(hike.getProgress()?.isFinished).toBe(true);
+    });
+});
+
 describe('a network', () => {
     const BRANCHES = ['0,0 2000,0', '1000,0 1000,1000'];
 

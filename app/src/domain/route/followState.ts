@@ -9,7 +9,7 @@ import {
     OFF_ROUTE_DISTANCE_M,
     startDeviation,
 } from './deviation';
-import type { FollowedRoute } from './followedRoute';
+import { findNearestPoint, type FollowedRoute } from './followedRoute';
 import {
     advanceMatch,
     getRemainingM,
@@ -100,7 +100,7 @@ export function applyFix(
     if (accuracyM > MAX_ACCURACY_M) {
         return previous;
     }
-    const { position, offsetM } = route.index.findNearest(fix);
+    const { position, offsetM } = findNearestPoint(route, fix);
     const isContinuous = previous && fix.timestamp - previous.fix.timestamp < RESTART_PAUSE_MS;
     const deviation = advanceDeviation(
         isContinuous ? previous.deviation : startDeviation(offsetM),

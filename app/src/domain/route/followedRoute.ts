@@ -1,6 +1,7 @@
 import type { RouteDetail, Schemas } from '../../api/types';
-import { buildRouteIndex, type RouteIndex } from './routeIndex';
-import { buildRouteLine, type RouteLine } from './routeLine';
+import type { Position } from '../geometry';
+import { buildRouteIndex, type RouteIndex, type RoutePoint } from './routeIndex';
+import { buildMainLine, buildRouteLine, getMainParts, type RouteLine } from './routeLine';
 
 export type RoutePlace = Schemas['RoutePlace'];
 
@@ -15,15 +16,21 @@ export interface PlacePass {
 /** A route with everything that following it needs, computed once. */
 export interface FollowedRoute {
     detail: RouteDetail;
+    /** The main line, which progress is measured along. */
     line: RouteLine;
     index: RouteIndex;
+    /** Null when the route has no branches. */
+    branchIndex: RouteIndex | null;
     /** In the order of the route. An out-and-back route passes a place twice. */
     placePasses: PlacePass[];
 }
 
 export function prepareRoute(detail: RouteDetail): FollowedRoute {
-    const line = buildRouteLine(detail.geometry.coordinates, detail.lengthM);
+    const line = buildMainLine(detail);
     const index = buildRouteIndex(line);
+    const branches = detail.geometry.coordinates.slice(getMainParts(detail).length);
+    // Distances along the branches are never read, so their length does not matter.
+    const branchIndex = branches.length > 0 ? buildRouteIndex(buildRouteLine(branches, 0)) : null;
     const placePasses = detail.places
         .flatMap((place) =>
             index
@@ -31,5 +38,17 @@ export function prepareRoute(detail: RouteDetail): FollowedRoute {
                 .map(({ alongM }) => ({ place, alongM })),
         )
         .sort((first, second) => first.alongM - second.alongM);
-    return { detail, line, index, placePasses };
+    return { detail, line, index, branchIndex, placePasses };
+}
+
+/** Returns the nearest point of the main line or of any branch. */
+export function findNearestPoint(
+    { index, branchIndex }: FollowedRoute,
+    from: Position,
+): Omit<RoutePoint, 'alongM'> {
+    const onMainLine = index.findNearest(from);
+    const onBranch = branchIndex?.findNearest(from);
+    const { position, offsetM } =
+        onBranch && onBranch.offsetM < onMainLine.offsetM ? onBranch : onMainLine;
+    return { position, offsetM };
 }

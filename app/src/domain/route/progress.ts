@@ -1,12 +1,15 @@
 /** What Follow route shows, derived from the state. */
 
 import { getDistanceM, type Position } from '../geometry';
+import { OFF_ROUTE_DISTANCE_M } from './deviation';
 import type { FollowedRoute, RoutePlace } from './followedRoute';
 import type { FollowState } from './followState';
 import { getRemainingM } from './matching';
 
 /** A place stays the next one until it is this far behind. */
 const PASSED_DISTANCE_M = 30;
+/** Farther than this from the main line, the figures of the junction would mislead. */
+const MAX_BRANCH_OFFSET_M = 500;
 
 export interface PlaceDistance {
     place: RoutePlace;
@@ -22,9 +25,16 @@ export interface Progress {
     nextPlace: PlaceDistance | null;
 }
 
-/** Returns null until the route is reached, and always on a network. */
+function isFarAlongBranch({ index }: FollowedRoute, { fix, nearest }: FollowState): boolean {
+    return (
+        nearest.offsetM <= OFF_ROUTE_DISTANCE_M &&
+        index.findNearest(fix).offsetM > MAX_BRANCH_OFFSET_M
+    );
+}
+
+/** Returns null until the main line is reached, far along a branch, and always on a network. */
 export function getProgress(route: FollowedRoute, state: FollowState | null): Progress | null {
-    if (!state?.match) {
+    if (!state?.match || isFarAlongBranch(route, state)) {
         return null;
     }
     const { lengthM } = route.line;

@@ -1,5 +1,6 @@
 /** A route's lines laid end to end, and addressed by the distance along them. */
 
+import type { RouteDetail } from '../../api/types';
 import { getDistanceM, type Position } from '../geometry';
 
 export type Coordinates = number[][][];
@@ -31,6 +32,15 @@ export function buildRouteLine(parts: Coordinates, lengthM: number): RouteLine {
     const scale = totalM > 0 ? lengthM / totalM : 0;
     const distancesM = sphericalDistancesM.map((distanceM) => distanceM * scale);
     return { vertices, distancesM, isPartEnd, lengthM };
+}
+
+/** Returns the parts that `lengthM` and every distance along the route cover: all but branches. */
+export function getMainParts({ geometry, branchCount = 0 }: RouteDetail): Coordinates {
+    return geometry.coordinates.slice(0, geometry.coordinates.length - branchCount);
+}
+
+export function buildMainLine(route: RouteDetail): RouteLine {
+    return buildRouteLine(getMainParts(route), route.lengthM);
 }
 
 /** Returns the index of the interval of the ascending `values` that holds `target`. */
