@@ -10,6 +10,7 @@ from dev.sample_data.basemap import Basemap
 from dev.sample_data.place_profiles import PLACE_PROFILES
 from dev.sample_data.places import Sites, generate_places, generate_sites
 from dev.sample_data.roads import add_forest_roads, generate_roads
+from dev.sample_data.route_examples import insert_route_examples
 from dev.sample_data.routes import generate_routes
 from tuvalle.directions.models import RoadGraph
 from tuvalle.directions.projection import Points
@@ -47,6 +48,7 @@ def load_sample_data(
     rng = np.random.default_rng(SEED)
     basemap = Basemap()
     routes, route_sites = generate_routes(rng, basemap, route_count)
+    insert_route_examples(basemap, routes)
     sites = generate_sites(rng, basemap, place_count, route_sites)
     network, access_points = generate_access(rng, basemap, sites)
 

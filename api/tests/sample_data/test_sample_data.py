@@ -12,13 +12,14 @@ from tuvalle.coordinates import Position
 from tuvalle.database import create_database_engine
 from tuvalle.directions.service import DirectionsPlanner
 from tuvalle.places.models import Place
+from tuvalle.routes.models import Route
 
 
 @pytest.fixture(scope="module")
 def sample_session():
     with create_migrated_database() as database_url:
         engine = create_database_engine(database_url)
-        load_sample_data(engine, place_count=3000, route_count=30)
+        load_sample_data(engine, place_count=3000, route_count=120)
         with Session(engine) as session:
             yield session
         engine.dispose()
@@ -26,6 +27,24 @@ def sample_session():
 
 def test_every_category_that_is_not_a_route_has_places(sample_session):
     assert sample_session.scalar(select(func.count(Place.category.distinct()))) == 11
+
+
+@pytest.mark.parametrize(
+    ("name", "topology", "branch_count", "has_elevation"),
+    [
+        ("Kuukkelin taival", "line", 0, True),
+        ("Helmipöllön kierros", "loop", 0, True),
+        ("Riekon polku", "line", 2, True),
+        ("Ahman retkeilyreitti", "sections", 0, True),
+        ("Majavan polut", "network", 0, True),
+        ("Tilhen luontopolku", "loop", 0, False),
+    ],
+)
+def test_each_shape_has_a_named_route(sample_session, name, topology, branch_count, has_elevation):
+    route = sample_session.scalars(select(Route).filter_by(name=name)).one()
+
+    assert (route.topology, route.branch_count) == (topology, branch_count)
+    assert (route.ascent_m is not None) == has_elevation
 
 
 def test_no_place_is_in_water(sample_session):
