@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tuvalle.importers.files.values import parse_boolean, parse_name, parse_number
+from tuvalle.importers.files.values import parse_boolean, parse_name, parse_number, parse_text
 
 
 @given(st.decimals(-10_000_000, 10_000_000, places=6))
@@ -29,6 +29,14 @@ def test_not_known_is_not_no(text):
 def test_refuses_an_ambiguous_boolean(text):
     with pytest.raises(ValueError, match="is not kyllä/yes"):
         parse_boolean(text)
+
+
+def test_reads_a_boolean_written_with_a_decimal():
+    assert [parse_boolean("1.0"), parse_boolean("0.0")] == [True, False]
+
+
+def test_html_line_break_becomes_a_newline():
+    assert parse_text("Rannalla<br>Ei puita") == "Rannalla\nEi puita"
 
 
 @given(st.text())

@@ -13,14 +13,17 @@ MAX_NAME_LENGTH = 200
 MAX_TEXT_LENGTH = 10_000
 MAX_QUOTED_LENGTH = 60
 
-YES_WORDS = {"kyllä", "k", "on", "tosi", "x", "ja", "sant", "yes", "y", "true", "1"}
-NO_WORDS = {"ei", "e", "epätosi", "nej", "falskt", "no", "n", "false", "0"}
+# Some spreadsheet and data frame exports write every number with a decimal.
+YES_WORDS = {"kyllä", "k", "on", "tosi", "x", "ja", "sant", "yes", "y", "true", "1", "1.0"}
+NO_WORDS = {"ei", "e", "epätosi", "nej", "falskt", "no", "n", "false", "0", "0.0"}
 UNKNOWN_WORDS = {"?", "-", "–", "n/a", "null", "ei tietoa", "ei tiedossa", "okänd", "unknown"}
 
 # A decimal comma or point, with no thousands separator but the space.
 NUMBER_PATTERN = re.compile(r"[+-]?\d+(?:[.,]\d+)?(?:[eE][+-]?\d{1,2})?")
 # A control or replacement character, or Nordic letters in UTF-8 that were read as Latin-1.
 GARBLED_TEXT_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ufffd]|Ã[¤¶¥„–…\x84\x85\x96]")
+# Web editors, such as those that save KML, write a line break as HTML.
+LINE_BREAK = re.compile(r"<br ?/?>|\r\n?", re.IGNORECASE)
 
 
 @lru_cache(maxsize=4096)
@@ -38,7 +41,7 @@ def parse_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
         raise ValueError(f"is longer than {max_length:,} characters")
     if GARBLED_TEXT_PATTERN.search(text):
         raise ValueError(f"{quote_value(text)} is garbled; check the file's encoding (--encoding)")
-    return unicodedata.normalize("NFC", text).replace("\r\n", "\n")
+    return LINE_BREAK.sub("\n", unicodedata.normalize("NFC", text))
 
 
 def parse_name(text: str) -> str:

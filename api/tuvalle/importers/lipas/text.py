@@ -3,10 +3,10 @@
 import re
 from collections.abc import Iterable
 
-MAX_TEXT_LENGTH = 10_000
+from tuvalle.importers.files.values import LINE_BREAK, MAX_TEXT_LENGTH
+
 REDACTION = "[…]"
 
-LINE_BREAK = re.compile(r"<br ?/?>|\r\n?", re.IGNORECASE)
 EMAIL_ADDRESS = r"(?<![\w.+/-])[\w.+-]{1,64}(?:@| ?\((?:at|ät|a)\) ?)[\w-]{1,64}(?:\.[\w-]+)+"
 # Seven digits or more, so that postal codes, dates and opening hours stay.
 PHONE_NUMBER = r"(?<![\w./=#-])(?:\+ ?358 ?(?:\(0\))?|\(?0)(?:\)?[ -]{0,3}\d){6,11}(?!\d)"
