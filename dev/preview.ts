@@ -8,6 +8,7 @@ import { createServices, type Services } from '@tuvalle/app/src/services/service
 
 import { type AccountStandIn, createAccountStandIn } from './standIns/account';
 import { createDeviceStandIn, type DeviceStandIn } from './standIns/device';
+import { createFontScaleStandIn } from './standIns/fontScale';
 import { createOfflineStandIn, type OfflineStandIn } from './standIns/offline';
 import { createTrackingStandIn, type TrackingStandIn } from './standIns/tracking';
 
@@ -20,6 +21,7 @@ export interface Preview {
         tracking: TrackingStandIn;
         offline: OfflineStandIn;
     };
+    setFontScale: (fontScale: number) => void;
 }
 
 declare global {
@@ -51,5 +53,6 @@ export function createPreview(apiUrl: string): Preview {
         services,
         navigation: createNavigationContainerRef<RootParamList>(),
         standIns: { device, account, tracking, offline },
+        setFontScale: createFontScaleStandIn(),
     };
 }

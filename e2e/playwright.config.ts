@@ -26,7 +26,6 @@ export default defineConfig({
             name: 'screenshots',
             testMatch: 'screenshots/*.screens.ts',
             timeout: 900_000,
-            use: { deviceScaleFactor: 1.5 },
         },
     ],
     webServer: {

@@ -29,7 +29,9 @@ function insertReviews(placeId: string) {
 function scrollToHeading(phone: Phone, name: string) {
     return phone.page
         .getByRole('heading', { name })
-        .evaluate((element) => element.scrollIntoView());
+        .evaluate((element) =>
+            element.scrollIntoView({ container: 'nearest' } as ScrollIntoViewOptions),
+        );
 }
 
 test('account-sign-in', async ({ phone, capture }) => {
@@ -55,6 +57,8 @@ test('account-profile', async ({ phone, capture }) => {
     await phone.getButton('Save').click();
     await phone.getButton(/Change name/).waitFor();
     await capture('profile');
+    await capture('sign-out', phone.getButton('Sign out'));
+    await capture('deletion', phone.getButton('Delete account'));
     await phone.getButton('Data and credits').click();
     await capture('credits');
     // The app is closed first, so that it gets its 401 after the restart.
@@ -94,6 +98,21 @@ test('account-lists', async ({ phone, capture }) => {
     await capture('save');
 });
 
+test('account-lists-unavailable', async ({ phone, capture }) => {
+    await phone.page.route('**/lists', () => undefined);
+    await signIn(phone);
+    await phone.openTab('Saved');
+    await capture('loading');
+    await phone.getButton('Retry').waitFor();
+    await capture('failed');
+    await phone.page.unroute('**/lists');
+    const listId = await createList(phone, 'Some day', []);
+    await phone.setConnection('airplane');
+    await capture('offline');
+    await phone.navigate('List', { listId });
+    await capture('empty-list');
+});
+
 test('account-reviews', async ({ phone, capture }) => {
     const place = findUnusedPlace();
     insertReviews(place.id);
@@ -112,7 +131,11 @@ test('account-reviews', async ({ phone, capture }) => {
     await phone.page.getByRole('radio', { name: '4 stars' }).click();
     await capture('form');
     await writeReview(phone, '4 stars', 'Quiet, and the spring nearby was running.');
-    await phone.getButton('Do not send').evaluate((element) => element.scrollIntoView());
+    await phone
+        .getButton('Do not send')
+        .evaluate((element) =>
+            element.scrollIntoView({ container: 'nearest' } as ScrollIntoViewOptions),
+        );
     await capture('queued');
 });
 
@@ -127,6 +150,7 @@ test('account-reports', async ({ phone, capture }) => {
     await capture('pin');
     await phone.getButton('Place the pin here').click();
     await phone.page.getByRole('textbox').fill('A new kota on the shore');
+    await capture('discard', phone.getButton('Back').last());
     await phone.getButton('Send report').click();
     await phone.getButton('Done').waitFor();
     await capture('confirmation');

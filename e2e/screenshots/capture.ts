@@ -1,85 +1,70 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
-import type { CDPSession, Page } from '@playwright/test';
+import { expect, test as phoneTest, waitForMapIdle } from '../support/phone';
+import { ContactSheet } from './contactSheet';
+import { getVariantName, type Variant, APP_VARIANTS } from './variants';
 
-import { REPOSITORY_DIRECTORY } from '../support/environment';
-import { test as phoneTest, waitForMapIdle } from '../support/phone';
+const LAYOUT_SETTLE_MS = 400;
 
-export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/screenshots');
-const LAYOUT_SETTLE_MS = 600;
+/**
+ * What opens a dialog or a toast: a control to tap, or a function that uses no English text.
+ * Their text is translated as they open, so they are opened again for each variant.
+ */
+type Trigger = Locator | (() => Promise<unknown>);
 
-const NOTCH_INSETS = { top: 47, bottom: 34 };
-const STATUS_BAR_INSETS = { top: 20, bottom: 0 };
+type Capture = (state: string, trigger?: Trigger) => Promise<void>;
 
-const VARIANTS = [
-    { language: 'en', appearance: 'light', width: 390, height: 844, insets: NOTCH_INSETS },
-    { language: 'fi', appearance: 'dark', width: 390, height: 844, insets: NOTCH_INSETS },
-    { language: 'sv', appearance: 'light', width: 320, height: 640, insets: STATUS_BAR_INSETS },
-] as const;
+async function applyVariant(page: Page, devTools: CDPSession, variant: Variant) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+    await page.setViewportSize({ width: variant.width, height: variant.height });
+    await page.evaluate(({ language, appearance, fontScale }) => {
+        window.preview.setFontScale(fontScale);
+        window.preview.services.store.dispatch({
+            type: 'preferences/updatePreferences',
+            payload: { language, appearance },
+        });
+    }, variant);
+    await waitForLayout(page);
+}
 
-type Variant = (typeof VARIANTS)[number];
-
-async function applyVariant(
-    page: Page,
-    devTools: CDPSession,
-    { width, height, insets, ...payload }: Variant,
-) {
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-    await page.evaluate(
-        (payload) =>
-            void window.preview.services.store.dispatch({
-                type: 'preferences/updatePreferences',
-                payload,
-            }),
-        payload,
-    );
+async function waitForLayout(page: Page) {
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await waitForMapIdle(page);
 }
 
-interface Picture {
-    caption: string;
-    png: Buffer;
+async function resolveTrigger(trigger: Trigger): Promise<() => Promise<unknown>> {
+    if (typeof trigger === 'function') {
+        return trigger;
+    }
+    // A locator finds its element by English text, and a handle keeps it in any language.
+    const element = (await trigger.elementHandle())!;
+    return () => element.dispatchEvent('click');
 }
 
-async function writeContactSheet(page: Page, name: string, pictures: Picture[]) {
-    const figures = pictures.map(
-        ({ caption, png }) =>
-            `<figure style="margin:0"><img srcset="data:image/png;base64,${png.toString('base64')} 1.5x"><figcaption>${caption}</figcaption></figure>`,
-    );
-    const sheet = await page
-        .context()
-        .browser()!
-        .newPage({ viewport: { width: 2340, height: 400 }, deviceScaleFactor: 1 });
-    await sheet.setContent(
-        `<body style="display:flex;flex-wrap:wrap;gap:16px;background:#888;font:16px sans-serif">${figures.join('')}</body>`,
-    );
-    await sheet.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), fullPage: true });
-    await sheet.close();
-}
-
-/**
- * `capture(name)` saves the current state in each variant and returns to English. Each test's
- * pictures also go on one contact sheet, named after the test.
- */
-export const test = phoneTest.extend<{ capture: (name: string) => Promise<void> }>({
-    capture: async ({ phone: { page } }, provide, { title }) => {
-        const pictures: Picture[] = [];
+/** `capture(state)` saves what the screen shows in each variant, and returns to English. */
+export const test = phoneTest.extend<{ capture: Capture }>({
+    capture: async ({ phone: { page }, browser }, provide, { title }) => {
+        const sheet = new ContactSheet(title);
         const devTools = await page.context().newCDPSession(page);
-        await applyVariant(page, devTools, VARIANTS[0]);
-        mkdirSync(path.join(OUTPUT_DIRECTORY, title), { recursive: true });
-        await provide(async (name) => {
-            for (const variant of VARIANTS) {
+        await applyVariant(page, devTools, APP_VARIANTS[0]);
+        await provide(async (state, trigger) => {
+            await expect(page.getByTestId('toast')).toBeHidden();
+            const openPopup = trigger && (await resolveTrigger(trigger));
+            for (const variant of APP_VARIANTS) {
                 await applyVariant(page, devTools, variant);
-                const caption = `${name}-${variant.language}`;
-                const png = await page.screenshot();
-                writeFileSync(path.join(OUTPUT_DIRECTORY, title, `${caption}.png`), png);
-                pictures.push({ caption, png });
+                if (openPopup) {
+                    await openPopup();
+                    await page.getByRole('dialog').or(page.getByTestId('toast')).first().waitFor();
+                    await waitForLayout(page);
+                }
+                await sheet.addScreenshot(page, state, getVariantName(variant));
+                if (openPopup) {
+                    await page.keyboard.press('Escape');
+                    await expect(page.getByRole('dialog')).toBeHidden();
+                }
             }
-            await applyVariant(page, devTools, VARIANTS[0]);
+            await applyVariant(page, devTools, APP_VARIANTS[0]);
         });
-        await writeContactSheet(page, title, pictures);
+        await sheet.save(browser);
     },
 });

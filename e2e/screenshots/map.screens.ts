@@ -77,8 +77,22 @@ test('map-states', async ({ phone, capture }) => {
     await capture('offline-list');
     await phone.getButton('Map').click();
     await phone.setLocationPermission('blocked');
-    await phone.getButton('Locate me').click();
-    await capture('denied');
+    await capture('denied', phone.getButton('Locate me'));
+});
+
+test('map-battery', async ({ phone, capture }) => {
+    await waitForMarkers(phone);
+    await capture('low-battery', () =>
+        phone.page.evaluate(async () => {
+            const { battery, isForeground } = window.preview.standIns.tracking.adapters;
+            await window.preview.services.keyValues.removeItem('hasSuggestedBatteryMode');
+            battery.setValue({ level: 0.15, isCharging: false });
+            isForeground.setValue(false);
+            await new Promise((resolve) => setTimeout(resolve));
+            isForeground.setValue(true);
+        }),
+    );
+    await capture('toast', phone.getButton('Turn on battery mode'));
 });
 
 test('map-first-launch', async ({ phone, capture }) => {
@@ -98,20 +112,4 @@ test('map-first-launch', async ({ phone, capture }) => {
     await waitForMapIdle(phone.page);
     await phone.getButton('List').click();
     await capture('offline');
-});
-
-test('map-window-sizes', async ({ phone }) => {
-    await waitForMarkers(phone);
-    await setFilters(phone, { categories: ['lean_to', 'kota'], attributes: ['firewood'] });
-    for (const size of [
-        { width: 320, height: 568 },
-        { width: 1280, height: 800 },
-    ]) {
-        await phone.page.setViewportSize(size);
-        await waitForStorage(phone);
-        await phone.launch();
-        await showArea(phone, KUOPIO, 15_000);
-        await waitForMarkers(phone);
-        await phone.page.screenshot({ path: `build/screenshots/map-${size.width}.png` });
-    }
 });

@@ -1,4 +1,5 @@
 import { getBoundsAround } from '../../app/src/domain/geometry';
+import { MAX_AREA_COUNT } from '../../app/src/domain/offline/limits';
 import { signIn } from '../support/account';
 import { showArea } from '../support/map';
 import {
@@ -48,6 +49,21 @@ test('offline-areas', async ({ phone, capture }) => {
     await capture('menu');
 });
 
+test('offline-unavailable', async ({ phone, capture }) => {
+    await phone.page.route('**/offline-areas', (route) => route.abort());
+    const { token } = await signIn(phone);
+    await phone.openTab('Offline');
+    await phone.getButton('Retry').waitFor();
+    await capture('failed');
+    await phone.page.unroute('**/offline-areas');
+    for (let number = 1; number <= MAX_AREA_COUNT; number++) {
+        await postReadyArea(token, `Kuopio ${number}`, getBoundsAround(KUOPIO, 5000));
+    }
+    await phone.getButton('Retry').click();
+    await getAreaCard(phone, 'Kuopio 1').waitFor();
+    await capture('limit', phone.getButton('Add area'));
+});
+
 test('offline-add-area', async ({ phone, capture }) => {
     await signIn(phone);
     await phone.openTab('Offline');
@@ -85,6 +101,5 @@ test('offline-map', async ({ phone, capture }) => {
     await phone.navigate('PlaceDetail', { placeId: (await findLeanTo(NUUKSIO)).id });
     await capture('place-not-downloaded');
     await phone.navigate('Home', { screen: 'Offline' });
-    await phone.getButton('Add area').click();
-    await capture('no-connection');
+    await capture('no-connection', phone.getButton('Add area'));
 });

@@ -49,8 +49,7 @@ test('route-errors', async ({ phone, capture }) => {
     });
     await capture('sections');
     await phone.setLocationPermission('blocked');
-    await phone.getButton('Start following').click();
-    await capture('permission');
+    await capture('permission', phone.getButton('Start following'));
 });
 
 test('follow', async ({ phone, capture }) => {
@@ -77,8 +76,7 @@ test('follow-states', async ({ phone, capture }) => {
     await hiker.walkTo(900);
     await phone.getButton('Turn on battery mode').last().click();
     await capture('network-battery-mode');
-    await phone.getButton('Stop').click();
-    await capture('stop');
+    await capture('stop', phone.getButton('Stop'));
 });
 
 test('my-position', async ({ phone, capture }) => {
