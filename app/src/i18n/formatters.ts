@@ -9,8 +9,12 @@ export interface Formatters {
     formatNumber: (value: number, fractionDigits?: number) => string;
     /** `650 m`, `7.4 km`, `124 km`. */
     formatDistance: (metres: number) => string;
+    /** `NE`. */
+    formatDirection: (from: Position, to: Position) => string;
     /** `12 km NE`. */
     formatDistanceAndDirection: (from: Position, to: Position) => string;
+    /** `to the north-east`, for a bearing in degrees. */
+    formatToward: (bearing: number) => string;
     formatDuration: (seconds: number) => string;
     formatBytes: (bytes: number) => string;
     formatDate: (moment: Moment) => string;
@@ -50,6 +54,9 @@ export function createFormatters(i18n: I18n): Formatters {
         return formatQuantity(metres / 1000, 'km', metres < 99_950 ? 1 : 0);
     }
 
+    const formatDirection = (from: Position, to: Position): string =>
+        i18n.t(`compassShort.${getCompassPoint(getBearing(from, to))}`);
+
     function formatDuration(seconds: number): string {
         const totalMinutes = Math.max(1, Math.round(seconds / 60));
         const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
@@ -65,8 +72,10 @@ export function createFormatters(i18n: I18n): Formatters {
         formatNumber,
         formatDistance,
         formatDuration,
+        formatDirection,
         formatDistanceAndDirection: (from, to) =>
-            `${formatDistance(getDistanceM(from, to))} ${i18n.t(`compassShort.${getCompassPoint(getBearing(from, to))}`)}`,
+            `${formatDistance(getDistanceM(from, to))} ${formatDirection(from, to)}`,
+        formatToward: (bearing) => i18n.t(`compassToward.${getCompassPoint(bearing)}`),
         formatBytes: (bytes) =>
             bytes < 1e9
                 ? formatQuantity(Math.ceil(bytes / 1e6), i18n.t('megabytes'))

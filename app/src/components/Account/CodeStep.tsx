@@ -41,12 +41,12 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     const { formatError } = useFormatters();
     const showToast = useToast();
     const [code, setCode] = useState('');
-    const [error, setError] = useState<string | null>(null);
+    const [problem, setProblem] = useState<Error | 'incomplete' | null>(null);
     const [remainingSeconds, restartCountdown] = useResendCountdown();
 
-    const showError = (cause: unknown): void => {
+    const showError = (cause: Error): void => {
         playHaptic('warning');
-        setError(formatError(cause));
+        setProblem(cause);
     };
     const signIn = useMutation({
         mutationFn: (enteredCode: string) => session.signIn(email, enteredCode),
@@ -63,7 +63,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         onError: showError,
         onSuccess: () => {
             setCode('');
-            setError(null);
+            setProblem(null);
             restartCountdown();
             showToast({ message: t('code.resent') });
         },
@@ -71,7 +71,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 
     function submit(enteredCode: string): void {
         if (enteredCode.length < CODE_LENGTH) {
-            setError(t('code.incomplete'));
+            setProblem('incomplete');
         } else if (!signIn.isPending) {
             // A callback passed to `mutate` does not fire once the user has left the screen.
             signIn.mutate(enteredCode, { onSuccess: onSignedIn });
@@ -81,7 +81,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     function changeCode(text: string): void {
         const nextCode = extractCode(text);
         setCode(nextCode);
-        setError(null);
+        setProblem(null);
         if (nextCode.length === CODE_LENGTH && nextCode !== code) {
             submit(nextCode);
         }
@@ -106,7 +106,11 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
             <TextField
                 label={t('code.label')}
                 hint={t('code.hint')}
-                error={error}
+                error={
+                    problem === 'incomplete'
+                        ? t('code.incomplete')
+                        : problem && formatError(problem)
+                }
                 value={code}
                 onChangeText={changeCode}
                 inputMode="numeric"

@@ -33,16 +33,16 @@ export function EmailStep({
     const { t } = useTranslation('account');
     const { formatError } = useFormatters();
     const isOnline = useIsOnline();
-    const [error, setError] = useState<string | null>(null);
+    const [problem, setProblem] = useState<Error | 'invalid' | null>(null);
     const request = useMutation({
         mutationFn: session.requestCode,
         onSuccess: onCodeSent,
-        onError: (cause) => setError(formatError(cause)),
+        onError: setProblem,
     });
 
     function submit(): void {
         const { data: address } = emailSchema.safeParse(email.trim());
-        setError(address ? null : t('email.invalid'));
+        setProblem(address ? null : 'invalid');
         if (address && !request.isPending) {
             request.mutate(address);
         }
@@ -66,10 +66,10 @@ export function EmailStep({
             <TextField
                 label={t('email.label')}
                 hint={t('email.hint')}
-                error={error}
+                error={problem === 'invalid' ? t('email.invalid') : problem && formatError(problem)}
                 value={email}
                 onChangeText={(text) => {
-                    setError(null);
+                    setProblem(null);
                     onChangeEmail(text);
                 }}
                 onSubmitEditing={submit}

@@ -9,9 +9,10 @@ import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { Avatar } from './Avatar';
-import { NameForm } from './NameForm';
+import { NameForm } from '../ui/NameForm';
 import { useRequireAccount } from './useRequireAccount';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
@@ -31,7 +32,9 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
                 style={styles.row}
                 onPress={() => requireAccount('account', () => setIsEditing(true))}
             >
-                <Avatar name={user.displayName} size={56} />
+                <Decoration>
+                    <Avatar name={user.displayName} size={56} />
+                </Decoration>
                 <View style={styles.texts}>
                     <Text variant="heading">{user.displayName ?? editLabel}</Text>
                     <Text variant="caption" color="secondaryText" numberOfLines={1}>

@@ -5,6 +5,7 @@ import { createStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 
 interface SignInIntroProps {
     icon: IconName;
@@ -18,7 +19,9 @@ export function SignInIntro({ icon, title, message }: SignInIntroProps): ReactEl
     return (
         <View style={styles.banner}>
             <View style={styles.titleRow}>
-                <Icon name={icon} size={28} color="activeOnChrome" />
+                <Decoration>
+                    <Icon name={icon} size={28} color="activeOnChrome" />
+                </Decoration>
                 <Text role="heading" variant="heading" color="onChrome" style={styles.title}>
                     {title}
                 </Text>

@@ -16,6 +16,7 @@ import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import { MapSheet } from '../MapSheet/MapSheet';
 import { useHasSidePanel, useMapInsets } from '../MapSheet/useSheetLayout';
+import { PinnedText } from '../ui/textScale';
 import { useDirections } from './directionsQueries';
 import { DirectionsSummary } from './DirectionsSummary';
 import { DirectionsToolbar, TOOLBAR_HEIGHT } from './DirectionsToolbar';
@@ -85,7 +86,9 @@ export function DirectionsMap({ place, originState }: DirectionsMapProps): React
 
     const footer = (
         <View style={[styles.footer, { paddingBottom: 12 + safeArea.bottom }]}>
-            <HandOffButton target={getHandOffTarget(place, directions)} />
+            <PinnedText>
+                <HandOffButton target={getHandOffTarget(place, directions)} />
+            </PinnedText>
         </View>
     );
     return (
@@ -103,11 +106,13 @@ export function DirectionsMap({ place, originState }: DirectionsMapProps): React
                     overlays={overlays}
                     insets={insets}
                 />
-                <DirectionsToolbar
-                    left={insets.left}
-                    originState={originState}
-                    onShowOverview={() => showOnMap(overview)}
-                />
+                <PinnedText>
+                    <DirectionsToolbar
+                        left={insets.left}
+                        originState={originState}
+                        onShowOverview={() => showOnMap(overview)}
+                    />
+                </PinnedText>
                 <MapSheet ref={sheetRef} snapPoints={[sheetHeight, '100%']}>
                     <StepList
                         directions={directions}

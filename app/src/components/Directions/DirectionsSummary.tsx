@@ -14,6 +14,7 @@ import { CategoryBadge } from '../ui/CategoryBadge';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { LocationNotice } from './LocationNotice';
 import { StraightLine } from './StraightLine';
 import { TripSummary } from './TripSummary';
@@ -45,7 +46,9 @@ export function DirectionsSummary({
     return (
         <View style={styles.summary}>
             <View style={styles.place}>
-                <CategoryBadge category={place.category} size={32} />
+                <Decoration>
+                    <CategoryBadge category={place.category} size={32} />
+                </Decoration>
                 <Text role="heading" variant="heading" style={styles.name}>
                     {place.name}
                 </Text>

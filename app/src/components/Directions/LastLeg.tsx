@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getBearing, getCompassPoint, type Position } from '../../domain/geometry';
+import { getBearing, type Position } from '../../domain/geometry';
 import { useFormatters } from '../../providers/formatters';
 import type { Directions } from '../../services/directions/directionsService';
 import { createStyles } from '../../theme/theme';
@@ -22,12 +22,12 @@ interface LastLegProps {
 export function LastLeg({ place, directions, driveEndTime, onPress }: LastLegProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation(['directions', 'common']);
-    const { formatDistance, formatDuration, formatTime } = useFormatters();
+    const { formatDistance, formatDuration, formatTime, formatToward } = useFormatters();
     const { roadEnd, offRoadDistanceM, offRoadDurationS, crossesWater } = directions;
 
     function describeLeg(): { icon: IconName; title: string; subtitle?: string } {
         const distance = formatDistance(offRoadDistanceM);
-        const toward = t(`common:compassToward.${getCompassPoint(getBearing(roadEnd, place))}`);
+        const toward = formatToward(getBearing(roadEnd, place));
         if (offRoadDurationS === null) {
             const subtitle = t('trip.waterDetail', { distance, toward });
             return { icon: 'waves', title: t('trip.water'), subtitle };

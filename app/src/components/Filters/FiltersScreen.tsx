@@ -15,8 +15,10 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
+import { useIsTextLarge } from '../ui/textScale';
 import { CategoryGrid } from './CategoryGrid';
 import { RemovableChip } from './RemovableChip';
 import { ROUTE_TYPE_ICONS } from './routeTypeIcons';
@@ -29,6 +31,8 @@ export function FiltersScreen(): ReactElement {
     const { t } = useTranslation(['filters', 'common']);
     const navigation = useNavigation();
     const [filters, changeFilters] = useFilterEditor();
+    const resetFilters = (): void => changeFilters(EMPTY_FILTERS);
+    const isTextLarge = useIsTextLarge();
     const counts = useFilterCounts(filters);
     const { near, routeTypes, attributes, includeUnknown } = filters;
 
@@ -45,12 +49,20 @@ export function FiltersScreen(): ReactElement {
         <Screen
             title={t('title')}
             headerAction={
-                <Button
-                    label={t('reset')}
-                    variant="text"
-                    isDisabled={countActiveFilters(filters) === 0}
-                    onPress={() => changeFilters(EMPTY_FILTERS)}
-                />
+                isTextLarge ? (
+                    <IconButton
+                        icon="filter-remove-outline"
+                        label={t('reset')}
+                        onPress={resetFilters}
+                    />
+                ) : (
+                    <Button
+                        label={t('reset')}
+                        variant="text"
+                        isDisabled={countActiveFilters(filters) === 0}
+                        onPress={resetFilters}
+                    />
+                )
             }
             footer={
                 <>

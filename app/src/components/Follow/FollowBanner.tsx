@@ -2,13 +2,14 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { getCompassPoint } from '../../domain/geometry';
+import { useFormatters } from '../../providers/formatters';
 import type { FollowSession } from '../../services/tracking/following';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { type FollowStatus, useFollowStatus } from './useFollowStatus';
 
@@ -26,8 +27,10 @@ interface FollowBannerProps {
 
 /** The status when there is one, and otherwise the route's name and the heading. */
 export function FollowBanner({ session, heading }: FollowBannerProps): ReactElement {
-    const { t } = useTranslation(['follow', 'common']);
+    const { t } = useTranslation('follow');
+    const { formatToward } = useFormatters();
     const colors = useColors();
+    const isTextLarge = useIsTextLarge();
     const status = useFollowStatus(session);
     const statusTitle = status?.title;
 
@@ -50,7 +53,7 @@ export function FollowBanner({ session, heading }: FollowBannerProps): ReactElem
                     {heading !== null && (
                         <Text variant="caption" color="secondaryText">
                             {t('heading', {
-                                toward: t(`common:compassToward.${getCompassPoint(heading)}`),
+                                toward: formatToward(heading),
                                 degrees: Math.round(heading) % 360,
                             })}
                         </Text>
@@ -69,11 +72,11 @@ export function FollowBanner({ session, heading }: FollowBannerProps): ReactElem
                 <Icon name={status.icon} size={28} color={foreground} />
             </View>
             <View style={styles.texts}>
-                <Text variant="heading" color={foreground}>
+                <Text variant={isTextLarge ? 'strong' : 'heading'} color={foreground}>
                     {status.title}
                 </Text>
                 <Text
-                    variant={status.bearing === undefined ? 'caption' : 'label'}
+                    variant={status.bearing === undefined || isTextLarge ? 'caption' : 'label'}
                     color={foreground}
                 >
                     {status.message}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Progress } from '../../domain/route/progress';
@@ -9,11 +9,14 @@ import { useFormatters } from '../../providers/formatters';
 import type { FollowSession } from '../../services/tracking/following';
 import { createStyles } from '../../theme/theme';
 import { FLOATING_SHADOW, PAGE_MARGIN } from '../../theme/tokens';
-import { Metric } from '../Route/Metric';
+import { Metric } from '../ui/Metric';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
+import { useIsTextLarge } from '../ui/textScale';
 import { NextPlaceRow } from './NextPlaceRow';
+
+const MIN_WIDTH_FOR_SHARE_LABEL = 350;
 
 interface FollowPanelProps {
     session: FollowSession;
@@ -61,6 +64,10 @@ export function FollowPanel({
     const navigation = useNavigation();
     const { formatDistance } = useFormatters();
     const paddingBottom = useSafeAreaInsets().bottom + 12;
+    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = width / fontScale < MIN_WIDTH_FOR_SHARE_LABEL;
+    const isTextLarge = useIsTextLarge();
+    const openSharing = (): void => navigation.navigate('ShareLocation');
     const isFinished = progress?.isFinished;
     return (
         <View
@@ -72,7 +79,7 @@ export function FollowPanel({
                     {selectFigures(session, progress).map(([name, metres]) => (
                         <Metric
                             key={name}
-                            variant="display"
+                            variant={isTextLarge ? 'title' : 'display'}
                             label={t(name)}
                             value={formatDistance(metres)}
                         />
@@ -95,12 +102,21 @@ export function FollowPanel({
                         onPress={onReverse}
                     />
                 )}
-                <Button
-                    label={t('shareLocation')}
-                    variant="secondary"
-                    style={styles.action}
-                    onPress={() => navigation.navigate('ShareLocation')}
-                />
+                {isNarrow ? (
+                    <IconButton
+                        icon="access-point"
+                        label={t('shareLocation')}
+                        variant="filled"
+                        onPress={openSharing}
+                    />
+                ) : (
+                    <Button
+                        label={t('shareLocation')}
+                        variant="secondary"
+                        style={styles.action}
+                        onPress={openSharing}
+                    />
+                )}
                 <Button
                     label={t(isFinished ? 'finish' : 'stop')}
                     icon={isFinished ? 'check' : 'stop'}

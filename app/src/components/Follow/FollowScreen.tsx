@@ -18,6 +18,7 @@ import { useDimmedScreen } from '../Battery/useDimmedScreen';
 import { MyPositionButton } from '../Position/MyPositionButton';
 import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/IconButton';
+import { PinnedText } from '../ui/textScale';
 import { FollowBanner } from './FollowBanner';
 import { FollowMap } from './FollowMap';
 import { FollowPanel } from './FollowPanel';
@@ -90,7 +91,9 @@ function FollowView({ session }: { session: FollowSession }): ReactElement {
                 onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
             >
                 <BackButton variant="map" />
-                <FollowBanner session={session} heading={heading} />
+                <PinnedText>
+                    <FollowBanner session={session} heading={heading} />
+                </PinnedText>
             </View>
             <View pointerEvents="box-none" style={[styles.controls, { bottom: panelHeight + 36 }]}>
                 <MyPositionButton />
@@ -103,13 +106,15 @@ function FollowView({ session }: { session: FollowSession }): ReactElement {
                     onPress={() => setIsCameraFollowing(true)}
                 />
             </View>
-            <FollowPanel
-                session={session}
-                progress={progress}
-                onHeightChange={setPanelHeight}
-                onReverse={reverseDirection}
-                onStop={stopFollowing}
-            />
+            <PinnedText>
+                <FollowPanel
+                    session={session}
+                    progress={progress}
+                    onHeightChange={setPanelHeight}
+                    onReverse={reverseDirection}
+                    onStop={stopFollowing}
+                />
+            </PinnedText>
         </View>
     );
 }

@@ -7,9 +7,10 @@ import { useFormatters } from '../../providers/formatters';
 import type { FollowSession } from '../../services/tracking/following';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { useOpenRecord } from '../Record/useOpenRecord';
-import { useGetAccessWarning } from '../Route/useGetAccessWarning';
+import { useGetAccessWarning } from '../Record/useGetAccessWarning';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 
 interface NextPlaceRowProps {
@@ -23,7 +24,7 @@ export function NextPlaceRow({
     progress,
 }: NextPlaceRowProps): ReactElement | null {
     const { t } = useTranslation('follow');
-    const { formatDistance, formatDistanceAndDirection } = useFormatters();
+    const { formatDistance, formatDirection } = useFormatters();
     const openRecord = useOpenRecord();
     const getAccessWarning = useGetAccessWarning();
     if (!state || progress?.isFinished) {
@@ -44,7 +45,9 @@ export function NextPlaceRow({
     const warning = getAccessWarning(place);
     return (
         <Touchable onPress={() => openRecord(place)} style={styles.row}>
-            <CategoryBadge category={place.category} size={40} />
+            <Decoration>
+                <CategoryBadge category={place.category} size={40} />
+            </Decoration>
             <View style={styles.texts}>
                 <Text variant="caption" color={warning ? 'warning' : 'secondaryText'}>
                     {[t(progress ? 'next' : 'nearest'), warning].filter(Boolean).join(' · ')}
@@ -53,11 +56,16 @@ export function NextPlaceRow({
                     {place.name}
                 </Text>
             </View>
-            <Text variant="heading" color="positive">
-                {progress
-                    ? formatDistance(distanceM)
-                    : formatDistanceAndDirection(state.fix, place)}
-            </Text>
+            <View style={styles.distance}>
+                <Text variant="heading" color="positive">
+                    {formatDistance(distanceM)}
+                </Text>
+                {!progress && (
+                    <Text variant="caption" color="secondaryText">
+                        {formatDirection(state.fix, place)}
+                    </Text>
+                )}
+            </View>
         </Touchable>
     );
 }
@@ -65,4 +73,5 @@ export function NextPlaceRow({
 const styles = StyleSheet.create({
     row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
     texts: { flex: 1 },
+    distance: { alignItems: 'flex-end' },
 });

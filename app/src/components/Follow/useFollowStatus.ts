@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getBearing, getCompassPoint } from '../../domain/geometry';
+import { getBearing } from '../../domain/geometry';
 import { useFormatters } from '../../providers/formatters';
 import { useObservable, useServices } from '../../providers/services';
 import type { FollowSession } from '../../services/tracking/following';
@@ -19,8 +19,8 @@ export interface FollowStatus {
 
 /** Returns what most needs the user's attention, or null while all is well. */
 export function useFollowStatus({ route, state }: FollowSession): FollowStatus | null {
-    const { t } = useTranslation(['follow', 'common']);
-    const { formatDistance, formatTime } = useFormatters();
+    const { t } = useTranslation('follow');
+    const { formatDistance, formatTime, formatToward } = useFormatters();
     const { tracker, openSettings } = useServices();
     const hasFailed = useObservable(tracker.hasFailed);
     const isSignalLost = useIsFixOutdated(state?.fix ?? null);
@@ -65,7 +65,7 @@ export function useFollowStatus({ route, state }: FollowSession): FollowStatus |
     const bearing = getBearing(state.fix, state.nearest.position);
     const message = t('wayToRoute', {
         distance: formatDistance(state.nearest.offsetM),
-        toward: t(`common:compassToward.${getCompassPoint(bearing)}`),
+        toward: formatToward(bearing),
     });
     return state.deviation.status === 'offRoute'
         ? { tone: 'danger', icon: 'navigation', title: t('offRoute'), message, bearing }

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { SavedItem, SavedList } from '../../services/lists/listService';
 import { createStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
+import { getRecordCategory } from '../Record/getRecordCategory';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
-import { getItemCategory } from './getItemCategory';
 import { useListSummary } from './useListSummary';
 
 const SMALL_TILE_SIZE = 32;
@@ -18,7 +19,7 @@ const LARGE_TILE_SIZE = 2 * SMALL_TILE_SIZE + TILE_GAP;
 function Tile({ item, size }: { item: SavedItem | undefined; size: number }): ReactElement {
     const styles = useStyles();
     return item ? (
-        <CategoryBadge category={getItemCategory(item)} size={size} />
+        <CategoryBadge category={getRecordCategory(item.record)} size={size} />
     ) : (
         <View style={[styles.emptyTile, { width: size, height: size, borderRadius: size * 0.27 }]}>
             {size === LARGE_TILE_SIZE && <Icon name="bookmark-outline" size={32} color="outline" />}
@@ -39,13 +40,15 @@ export function ListCard({
     const { name, items } = list;
     return (
         <Touchable aria-label={`${name}, ${summary}`} onPress={onPress} style={styles.card}>
-            <View style={styles.mosaic}>
-                <Tile item={items.at(0)} size={LARGE_TILE_SIZE} />
-                <View style={styles.smallTiles}>
-                    <Tile item={items.at(1)} size={SMALL_TILE_SIZE} />
-                    <Tile item={items.at(2)} size={SMALL_TILE_SIZE} />
+            <Decoration>
+                <View style={styles.mosaic}>
+                    <Tile item={items.at(0)} size={LARGE_TILE_SIZE} />
+                    <View style={styles.smallTiles}>
+                        <Tile item={items.at(1)} size={SMALL_TILE_SIZE} />
+                        <Tile item={items.at(2)} size={SMALL_TILE_SIZE} />
+                    </View>
                 </View>
-            </View>
+            </Decoration>
             <View style={styles.texts}>
                 <Text variant="heading" numberOfLines={2}>
                     {name}

@@ -12,6 +12,7 @@ import { useRequireAccount } from '../Account/useRequireAccount';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { PinnedText } from '../ui/textScale';
 import { ListNameForm } from './ListNameForm';
 import { useListSummary } from './useListSummary';
 
@@ -39,14 +40,18 @@ export function ListHeader({ list }: { list: SavedList }): ReactElement {
 
     return (
         <View style={styles.header}>
-            <View style={styles.texts}>
-                <Text role="heading" variant="title" numberOfLines={2}>
-                    {list.name}
-                </Text>
-                <Text variant="caption" color="secondaryText">
-                    {summary}
-                </Text>
-            </View>
+            <PinnedText>
+                <View style={styles.texts}>
+                    <Text role="heading" variant="title" numberOfLines={2}>
+                        {list.name}
+                    </Text>
+                    {list.items.length > 0 && (
+                        <Text variant="caption" color="secondaryText">
+                            {summary}
+                        </Text>
+                    )}
+                </View>
+            </PinnedText>
             <IconButton
                 icon="pencil-outline"
                 label={t('rename')}
@@ -69,5 +74,5 @@ export function ListHeader({ list }: { list: SavedList }): ReactElement {
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', paddingLeft: PAGE_MARGIN, paddingRight: 8, paddingBottom: 12 },
-    texts: { flex: 1 },
+    texts: { flex: 1, justifyContent: 'center' },
 });

@@ -9,8 +9,8 @@ import { buildFeatureCollection, buildPointFeature } from '../MapCanvas/features
 import { buildMarkerLayer } from '../MapCanvas/layers';
 import { MapCanvas } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
+import { getRecordCategory } from '../Record/getRecordCategory';
 import { useOpenRecord } from '../Record/useOpenRecord';
-import { getItemCategory } from './getItemCategory';
 
 const SINGLE_ITEM_ZOOM = 11;
 // Keeps the names of the outermost markers on the screen.
@@ -46,7 +46,7 @@ export function ListMap({ items, insets }: ListMapProps): ReactElement {
                     buildPointFeature(item.record, {
                         index,
                         name: item.record.name,
-                        sprite: `marker-${getItemCategory(item)}`,
+                        sprite: `marker-${getRecordCategory(item.record)}`,
                     }),
                 ),
             ),

@@ -7,7 +7,7 @@ import {
     MAX_LIST_NAME_LENGTH,
     type SavedList,
 } from '../../services/lists/listService';
-import { NameForm } from '../Account/NameForm';
+import { NameForm } from '../ui/NameForm';
 
 interface ListNameFormProps {
     /** The list to rename. Without it the form creates one. */

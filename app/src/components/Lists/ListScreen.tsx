@@ -12,12 +12,12 @@ import { useErrorToast } from '../../providers/useErrorToast';
 import type { SavedItem } from '../../services/lists/listService';
 import { PAGE_MARGIN, TOUCH_TARGET } from '../../theme/tokens';
 import { useRequireAccount } from '../Account/useRequireAccount';
+import { MapBackButton } from '../MapCanvas/MapBackButton';
 import { MapSheet } from '../MapSheet/MapSheet';
 import { SheetList } from '../MapSheet/SheetList';
 import { useMapInsets } from '../MapSheet/useSheetLayout';
 import { RecordRow } from '../Record/RecordRow';
 import { useOpenRecord } from '../Record/useOpenRecord';
-import { BackButton } from '../ui/BackButton';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListHeader } from './ListHeader';
@@ -67,9 +67,7 @@ export function ListScreen({ route }: StaticScreenProps<{ listId: string }>): Re
     return (
         <View style={styles.screen}>
             <ListMap items={list.items} insets={insets} />
-            <View style={[styles.back, { top: safeArea.top + 12, left: insets.left + 16 }]}>
-                <BackButton variant="map" />
-            </View>
+            <MapBackButton left={insets.left} />
             <MapSheet
                 snapPoints={[COLLAPSED_SHEET_HEIGHT + safeArea.bottom, sheetHeight, '100%']}
                 initialIndex={1}
@@ -115,6 +113,5 @@ export function ListScreen({ route }: StaticScreenProps<{ listId: string }>): Re
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    back: { position: 'absolute', width: TOUCH_TARGET },
     row: { paddingBottom: 8 },
 });

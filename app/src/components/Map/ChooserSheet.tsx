@@ -10,6 +10,7 @@ import { MapSheet } from '../MapSheet/MapSheet';
 import type { RecordSummary } from '../Record/RecordRow';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { PinnedText } from '../ui/textScale';
 import { MarkerList } from './MarkerList';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -33,12 +34,14 @@ export function ChooserSheet({
     useAndroidBack(onClose);
     return (
         <MapSheet snapPoints={[CHOOSER_HEIGHT, '100%']} onClose={onClose}>
-            <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.title}>
-                    {t('placesHere', { count: sumCounts(groups) })}
-                </Text>
-                <IconButton icon="close" label={t('common:close')} onPress={onClose} />
-            </View>
+            <PinnedText>
+                <View style={styles.header}>
+                    <Text role="heading" variant="heading" style={styles.title}>
+                        {t('placesHere', { count: sumCounts(groups) })}
+                    </Text>
+                    <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+                </View>
+            </PinnedText>
             <MarkerList
                 tiles={tiles}
                 groups={groups}

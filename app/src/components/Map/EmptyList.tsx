@@ -23,6 +23,7 @@ export function EmptyList({ markers, onShowFinland }: EmptyListProps): ReactElem
     if (status === 'incomplete') {
         return isOnline ? (
             <EmptyState
+                isFailure
                 icon="alert-circle-outline"
                 title={t('common:loadFailed')}
                 message={t('common:errors.network')}
@@ -31,6 +32,7 @@ export function EmptyList({ markers, onShowFinland }: EmptyListProps): ReactElem
             </EmptyState>
         ) : (
             <EmptyState
+                isFailure
                 icon="cloud-off-outline"
                 title={t('common:offlineTitle')}
                 message={t('empty.offline')}

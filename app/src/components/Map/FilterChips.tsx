@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -39,7 +39,8 @@ function listActiveNames(filters: Filters): ToggleName[] {
     return [...getActiveCategories(filters), ...filters.attributes];
 }
 
-export function FilterChips(): ReactElement {
+/** Memoized: the map screen renders for every fix and camera step. */
+export const FilterChips = memo(function FilterChips(): ReactElement {
     const { t } = useTranslation(['common', 'filters']);
     const [filters, changeFilters] = useFilterEditor();
 
@@ -122,7 +123,7 @@ export function FilterChips(): ReactElement {
             {names.map(renderToggle)}
         </ScrollView>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: MAP_MARGIN, paddingVertical: 4, gap: 8 },

@@ -15,6 +15,7 @@ import { useOpenRecord } from '../Record/useOpenRecord';
 import { Button } from '../ui/Button';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { PinnedText } from '../ui/textScale';
 import { EmptyList } from './EmptyList';
 import { MarkerList } from './MarkerList';
 import { useAndroidBack } from './useAndroidBack';
@@ -102,35 +103,41 @@ export function ListSheet({
             initialIndex={initialIndex}
             onIndexChange={(index) => onExpandedChange(index > 0)}
         >
-            <View style={styles.header}>
-                {status === 'loading' && <ActivityIndicator color={colors.heading} aria-hidden />}
-                <Text
-                    role="heading"
-                    variant="strong"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
-                    style={styles.title}
-                >
-                    {titles[status]}
-                </Text>
-                {status === 'incomplete' && isOnline && !isExpanded ? (
-                    <Button
-                        label={t('common:retry')}
-                        icon="refresh"
-                        variant="text"
-                        onPress={retry}
-                    />
-                ) : (
-                    !isPanel && (
+            <PinnedText>
+                <View style={styles.header}>
+                    {status === 'loading' && (
+                        <ActivityIndicator color={colors.heading} aria-hidden />
+                    )}
+                    <Text
+                        role="heading"
+                        variant="strong"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.1}
+                        style={styles.title}
+                    >
+                        {titles[status]}
+                    </Text>
+                    {status === 'incomplete' && isOnline && !isExpanded ? (
                         <Button
-                            label={t(isExpanded ? 'showMap' : 'showList')}
-                            icon={isExpanded ? 'map-outline' : 'format-list-bulleted'}
+                            label={t('common:retry')}
+                            icon="refresh"
                             variant="text"
-                            onPress={isExpanded ? collapse : () => sheetRef.current?.snapToIndex(1)}
+                            onPress={retry}
                         />
-                    )
-                )}
-            </View>
+                    ) : (
+                        !isPanel && (
+                            <Button
+                                label={t(isExpanded ? 'showMap' : 'showList')}
+                                icon={isExpanded ? 'map-outline' : 'format-list-bulleted'}
+                                variant="text"
+                                onPress={
+                                    isExpanded ? collapse : () => sheetRef.current?.snapToIndex(1)
+                                }
+                            />
+                        )
+                    )}
+                </View>
+            </PinnedText>
             {renderContent()}
         </MapSheet>
     );

@@ -16,6 +16,7 @@ import { useAppSelector } from '../../store/hooks';
 import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import type { RecordSummary } from '../Record/RecordRow';
+import { PinnedText } from '../ui/textScale';
 import { ChooserSheet } from './ChooserSheet';
 import { MAP_MARGIN } from './FilterChips';
 import { ListSheet } from './ListSheet';
@@ -124,13 +125,15 @@ export function MapScreen(): ReactElement {
                 onCameraIdle={handleCameraIdle}
                 onPress={closeSheets}
             />
-            <MapHeader
-                left={insets.left}
-                viewport={viewport}
-                hiddenUnknownCount={sheetName === listName ? markers.hiddenUnknownCount : 0}
-                hasSearchControls={hasSearchControls}
-                onSearchControlsLayout={setSearchControlsHeight}
-            />
+            <PinnedText>
+                <MapHeader
+                    left={insets.left}
+                    viewport={viewport}
+                    hiddenUnknownCount={sheetName === listName ? markers.hiddenUnknownCount : 0}
+                    hasSearchControls={hasSearchControls}
+                    onSearchControlsLayout={setSearchControlsHeight}
+                />
+            </PinnedText>
             {insets.bottom === layouts.list.insets.bottom && (
                 <View style={[styles.controls, { bottom: insets.bottom + MAP_MARGIN }]}>
                     <MapControls />

@@ -6,7 +6,7 @@ import type { OverlayLayer } from '../../services/mapView';
 import { CATEGORY_COLORS, MAP_COLORS } from '../../theme/colors';
 import { RING_SPRITE_SIZE } from '../../theme/sprites';
 import { MAP_FONT } from '../../theme/tokens';
-import { buildMarkerLayer } from '../MapCanvas/layers';
+import { buildMarkerLayer, ROUND_LINE } from '../MapCanvas/layers';
 
 const IS_CLUSTER: ExpressionSpecification = ['has', 'count'];
 const RADIUS: ExpressionSpecification = [
@@ -22,7 +22,6 @@ const RADIUS: ExpressionSpecification = [
     10_000,
     27,
 ];
-const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const SELECTED_MARKER_SCALE = 1.4;
 
 function buildRingLayer(quarter: number): OverlayLayer {

@@ -17,6 +17,8 @@ import { buildNightShadeOverlay } from './nightShade';
 
 const MOVE_DURATION_MS = 500;
 
+export const NO_INSETS: MapInsets = { top: 0, bottom: 0, left: 0 };
+
 export interface MapController {
     /** Centres `target` in the part of the map that `insets`, or else the map's own, leave. */
     moveTo(target: CameraTarget, insets?: MapInsets): void;

@@ -4,7 +4,7 @@ import type { OverlayLayer } from '../../services/mapView';
 import { MAP_COLORS } from '../../theme/colors';
 import { MAP_FONT } from '../../theme/tokens';
 
-const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 export function buildCasedLineLayers(
     id: string,

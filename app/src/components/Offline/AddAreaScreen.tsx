@@ -25,6 +25,7 @@ import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { StatusPill } from '../ui/StatusPill';
+import { PinnedText } from '../ui/textScale';
 import { SelectionFrame } from './SelectionFrame';
 import { SelectionPanel } from './SelectionPanel';
 import { useContextMarkers } from './useContextMarkers';
@@ -121,14 +122,33 @@ export function AddAreaScreen({
                         onDrawEnd={() => setIsDrawing(false)}
                     />
                 )}
+                {exceededLimit && (
+                    <View
+                        role="alert"
+                        style={[
+                            styles.notice,
+                            { paddingTop: insets.top, paddingBottom: ATTRIBUTION_HEIGHT },
+                        ]}
+                    >
+                        <PinnedText>
+                            <Notice
+                                tone="danger"
+                                icon="alert-circle-outline"
+                                {...describeObstacle(exceededLimit)}
+                            />
+                        </PinnedText>
+                    </View>
+                )}
                 <View style={[styles.controls, { top: controlsTop }]}>
                     <View style={styles.controlRow}>
                         <BackButton variant="map" />
                         <View style={styles.hint}>
-                            <StatusPill
-                                icon={isDrawing ? 'gesture' : 'cursor-move'}
-                                label={t(isDrawing ? 'selection.drawHint' : 'selection.hint')}
-                            />
+                            <PinnedText>
+                                <StatusPill
+                                    icon={isDrawing ? 'gesture' : 'cursor-move'}
+                                    label={t(isDrawing ? 'selection.drawHint' : 'selection.hint')}
+                                />
+                            </PinnedText>
                         </View>
                         <IconButton
                             variant="map"
@@ -138,23 +158,18 @@ export function AddAreaScreen({
                             onPress={() => setIsDrawing(!isDrawing)}
                         />
                     </View>
-                    {exceededLimit && (
-                        <View role="alert" style={styles.notice}>
-                            <Notice
-                                tone="danger"
-                                icon="alert-circle-outline"
-                                {...describeObstacle(exceededLimit)}
-                            />
-                        </View>
-                    )}
                 </View>
             </View>
-            <SelectionPanel
-                bounds={bounds}
-                estimate={estimate}
-                presetName={params?.name}
-                onAdded={() => navigation.navigate('Home', { screen: 'Offline' }, { pop: true })}
-            />
+            <PinnedText>
+                <SelectionPanel
+                    bounds={bounds}
+                    estimate={estimate}
+                    presetName={params?.name}
+                    onAdded={() =>
+                        navigation.navigate('Home', { screen: 'Offline' }, { pop: true })
+                    }
+                />
+            </PinnedText>
         </View>
     );
 }
@@ -170,5 +185,14 @@ const styles = StyleSheet.create({
     },
     controlRow: { flexDirection: 'row', alignItems: 'center', gap: 8, pointerEvents: 'box-none' },
     hint: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
-    notice: { pointerEvents: 'none' },
+    // In the middle of the frame, where it covers none of the corners.
+    notice: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        left: 44,
+        right: 44,
+        justifyContent: 'center',
+        pointerEvents: 'none',
+    },
 });

@@ -13,6 +13,7 @@ import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { AreaNameDialog } from './AreaNameDialog';
 import { AreaThumbnail } from './AreaThumbnail';
@@ -64,7 +65,9 @@ export function AreaCard({ area }: { area: OfflineArea }): ReactElement {
         <Card role="group" aria-label={area.name} style={styles.card}>
             <View style={styles.header}>
                 <Touchable onPress={showArea} style={styles.summary}>
-                    <AreaThumbnail thumbnail={area.content?.thumbnail} />
+                    <Decoration>
+                        <AreaThumbnail thumbnail={area.content?.thumbnail} />
+                    </Decoration>
                     <View style={styles.texts}>
                         <Text variant="strong" numberOfLines={2}>
                             {area.name}
@@ -110,9 +113,9 @@ export function AreaCard({ area }: { area: OfflineArea }): ReactElement {
                 <AreaNameDialog
                     title={t('action.rename')}
                     initialName={area.name}
-                    submitLabel={t('common:save')}
+
                     onSubmit={(name) => offlineAreas.renameArea(area.id, name)}
-                    onDismiss={() => setDialog(null)}
+                    onClose={() => setDialog(null)}
                 />
             )}
         </Card>

@@ -44,7 +44,8 @@ export function NewAreaDialog({
             initialName={suggestedName.slice(0, MAX_AREA_NAME_LENGTH)}
             submitLabel={t('action.download')}
             onSubmit={addArea}
-            onDismiss={onDismiss}
+            autoFocus={false}
+            onClose={onDismiss}
         />
     );
 }

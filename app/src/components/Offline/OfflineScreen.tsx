@@ -15,6 +15,7 @@ import { ErrorState } from '../ui/ErrorState';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { PinnedText } from '../ui/textScale';
 import { AreaCard } from './AreaCard';
 import { useAccountAreas, useAreaSynchronization } from './useAreas';
 import { useOpenAddArea } from './useOpenAddArea';
@@ -73,14 +74,16 @@ export function OfflineScreen(): ReactElement {
                     <AreaCard key={area.id} area={area} />
                 ))}
             </ScrollView>
-            <View style={styles.footer}>
-                <Button
-                    label={t('addArea')}
-                    icon="plus"
-                    onPress={() => openAddArea()}
-                    style={styles.addButton}
-                />
-            </View>
+            <PinnedText>
+                <View style={styles.footer}>
+                    <Button
+                        label={t('addArea')}
+                        icon="plus"
+                        onPress={() => openAddArea()}
+                        style={styles.addButton}
+                    />
+                </View>
+            </PinnedText>
         </Screen>
     );
 }

@@ -86,7 +86,7 @@ export function SelectionPanel({
                             <Text
                                 variant="caption"
                                 color="secondaryText"
-                                maxFontSizeMultiplier={1.4}
+                                maxFontSizeMultiplier={1.2}
                             >
                                 {label}
                             </Text>

@@ -5,7 +5,7 @@ import { estimateAreaDownload, needsMeteredConsent } from '../../domain/offline/
 import { useConfirm } from '../../providers/dialogs';
 import { useFormatters } from '../../providers/formatters';
 import { useServices } from '../../providers/services';
-import { useToast } from '../../providers/toasts';
+import { useErrorToast } from '../../providers/useErrorToast';
 import { useRequireAccount } from '../Account/useRequireAccount';
 import { useObstacles } from './useObstacles';
 
@@ -19,12 +19,11 @@ interface AreaActions {
 export function useAreaActions(area: OfflineArea): AreaActions {
     const { offlineAreas, network, getFreeDiskBytes, getTime } = useServices();
     const { t } = useTranslation(['offline', 'common']);
-    const { formatBytes, formatError } = useFormatters();
+    const { formatBytes } = useFormatters();
     const { explainObstacle } = useObstacles();
     const requireAccount = useRequireAccount();
     const confirm = useConfirm();
-    const showToast = useToast();
-    const showError = (error: unknown): void => showToast({ message: formatError(error) });
+    const showError = useErrorToast();
 
     function confirmMeteredDownload(downloadBytes: number): Promise<boolean> {
         return confirm({

@@ -9,9 +9,7 @@ import {
     type Point,
     spanFrame,
 } from '../../domain/offline/selection';
-import type { MapController } from '../MapCanvas/MapCanvas';
-
-const NO_INSETS = { top: 0, bottom: 0, left: 0 };
+import { type MapController, NO_INSETS } from '../MapCanvas/MapCanvas';
 
 export interface Selection {
     frame: Frame;

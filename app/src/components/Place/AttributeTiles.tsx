@@ -7,6 +7,7 @@ import { RADIUS } from '../../theme/tokens';
 import { ATTRIBUTE_ICONS } from '../ui/attributeIcons';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import type { PlacePreview } from './placePreview';
 
 interface TileProps {
@@ -21,6 +22,7 @@ interface TileProps {
 function Tile({ icon, label, value, answers }: TileProps): ReactElement {
     const styles = useStyles();
     const { t } = useTranslation();
+    const isTextLarge = useIsTextLarge();
     const isKnown = typeof value === 'boolean';
     const answer = isKnown ? answers[value ? 0 : 1] : t('notKnown');
     const knownColor = value ? 'positive' : 'text';
@@ -30,7 +32,12 @@ function Tile({ icon, label, value, answers }: TileProps): ReactElement {
             accessible
             role="group"
             aria-label={`${label}: ${answer}`}
-            style={[styles.tile, value && styles.yes, !isKnown && styles.notKnown]}
+            style={[
+                styles.tile,
+                isTextLarge && styles.wideTile,
+                value && styles.yes,
+                !isKnown && styles.notKnown,
+            ]}
         >
             <Icon name={icon} size={22} color={color} />
             <View style={styles.texts}>
@@ -91,7 +98,8 @@ const useStyles = createStyles((colors) => ({
         flexBasis: '40%',
         flexGrow: 1,
         minHeight: 56,
-        paddingHorizontal: 10,
+        paddingLeft: 10,
+        paddingRight: 4,
         paddingVertical: 6,
         flexDirection: 'row',
         alignItems: 'center',
@@ -101,6 +109,7 @@ const useStyles = createStyles((colors) => ({
         borderColor: 'transparent',
         backgroundColor: colors.fill,
     },
+    wideTile: { flexBasis: '100%' },
     yes: { backgroundColor: colors.positiveSurface },
     notKnown: {
         backgroundColor: 'transparent',

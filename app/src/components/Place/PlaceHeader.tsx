@@ -7,6 +7,7 @@ import { useUserLocation } from '../../providers/useUserLocation';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import type { PlacePreview } from './placePreview';
 
 interface PlaceHeaderProps {
@@ -28,7 +29,9 @@ export function PlaceHeader({ place, onClose }: PlaceHeaderProps): ReactElement 
     const average = place.ratingAvg ? formatNumber(place.ratingAvg, 1) : null;
     return (
         <View style={styles.header}>
-            <CategoryBadge category={place.category} size={48} />
+            <Decoration>
+                <CategoryBadge category={place.category} size={48} />
+            </Decoration>
             <View style={styles.texts}>
                 <Text role="heading" variant="title" style={styles.name}>
                     {place.name ?? categoryName}

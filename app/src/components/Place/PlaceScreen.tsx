@@ -7,13 +7,12 @@ import type { PlaceDetail } from '../../api/types';
 import type { MapInsets } from '../../domain/camera';
 import { usePlace } from '../../providers/mapQueries';
 import { useUserLocation } from '../../providers/useUserLocation';
-import { TOUCH_TARGET } from '../../theme/tokens';
 import { buildFeatureCollection, buildPointFeature } from '../MapCanvas/features';
 import { buildMarkerLayer } from '../MapCanvas/layers';
+import { MapBackButton } from '../MapCanvas/MapBackButton';
 import { MapCanvas } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import { useMapInsets } from '../MapSheet/useSheetLayout';
-import { BackButton } from '../ui/BackButton';
 import { PLACE_SHEET_HEIGHT, PlaceSheet } from './PlaceSheet';
 
 const PLACE_ZOOM = 12;
@@ -29,9 +28,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): 
     return (
         <View style={styles.screen}>
             {place && <PlaceMap key={place.id} place={place} insets={insets} />}
-            <View style={[styles.back, { top: safeArea.top + 12, left: insets.left + 16 }]}>
-                <BackButton variant="map" />
-            </View>
+            <MapBackButton left={insets.left} />
             <PlaceSheet
                 placeId={placeId}
                 bottomInset={safeArea.bottom}
@@ -61,5 +58,4 @@ function PlaceMap({ place, insets }: { place: PlaceDetail; insets: MapInsets }):
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    back: { position: 'absolute', width: TOUCH_TARGET },
 });

@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
 import { IconButton } from '../ui/IconButton';
 import { Skeleton } from '../ui/Skeleton';
+import { PinnedText } from '../ui/textScale';
 import { AccessNotices } from './AccessNotices';
 import { AttributeTiles } from './AttributeTiles';
 import { PlaceFacts } from './PlaceFacts';
@@ -55,16 +56,18 @@ export function PlaceSheet({
                     <>
                         <PlaceHeader place={known} onClose={onClose} />
                         <AccessNotices place={known} />
-                        <View style={styles.actions}>
-                            <Button
-                                label={t('directions')}
-                                icon="directions"
-                                style={styles.mainAction}
-                                onPress={() => navigation.navigate('Directions', { placeId })}
-                            />
-                            <PlaceActions placeId={place?.id ?? placeId} />
-                            <ShareLinkButton path={`/p/${placeId}`} />
-                        </View>
+                        <PinnedText>
+                            <View style={styles.actions}>
+                                <Button
+                                    label={t('directions')}
+                                    icon="directions"
+                                    style={styles.mainAction}
+                                    onPress={() => navigation.navigate('Directions', { placeId })}
+                                />
+                                <PlaceActions placeId={place?.id ?? placeId} />
+                                <ShareLinkButton path={`/p/${placeId}`} />
+                            </View>
+                        </PinnedText>
                         {known.firewood !== undefined && <AttributeTiles place={known} />}
                         <PlaceFacts place={known} />
                     </>

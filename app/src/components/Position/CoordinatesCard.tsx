@@ -31,8 +31,7 @@ export function CoordinatesCard({ fix }: { fix: Fix }): ReactElement {
                     <Text
                         key={index}
                         variant="display"
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
+                        allowFontScaling={false}
                         style={styles.coordinate}
                     >
                         {text}
@@ -75,5 +74,6 @@ export function CoordinatesCard({ fix }: { fix: Fix }): ReactElement {
 
 const styles = StyleSheet.create({
     card: { paddingBottom: 8, gap: 8 },
+    // Large enough without scaling, which would push the last digits off a small screen.
     coordinate: { fontSize: 38, lineHeight: 48, fontVariant: ['tabular-nums'] },
 });

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { getBearing, getCompassPoint, getDistanceM, type Position } from '../../domain/geometry';
+import { getBearing, getDistanceM, type Position } from '../../domain/geometry';
 import type { Marker } from '../../domain/markers/tile';
 import { useFormatters } from '../../providers/formatters';
 import { useServices } from '../../providers/services';
 import { useHeading } from '../../providers/useHeading';
-import { Compass } from '../Directions/Compass';
 import { Card } from '../ui/Card';
 import { CategoryBadge } from '../ui/CategoryBadge';
+import { CompassRow } from '../ui/CompassRow';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -43,7 +43,7 @@ function ShelterCard({ from, shelter }: { from: Position; shelter: Marker }): Re
     const { t } = useTranslation(['follow', 'common']);
     const navigation = useNavigation();
     const { repository } = useServices();
-    const { formatDistance } = useFormatters();
+    const { formatDistance, formatToward } = useFormatters();
     const heading = useHeading();
     const bearing = getBearing(from, shelter);
     const placeId = String(shelter.id);
@@ -65,18 +65,15 @@ function ShelterCard({ from, shelter }: { from: Position; shelter: Marker }): Re
                     onPress={() => navigation.navigate('PlaceDetail', { placeId })}
                 />
                 <Divider />
-                <View accessible testID="shelter-bearing" style={styles.bearing}>
-                    <Compass bearing={bearing} heading={heading ?? 0} />
-                    <View style={styles.texts}>
-                        <Text variant="display">{formatDistance(getDistanceM(from, shelter))}</Text>
-                        <Text variant="label">
-                            {t('position.bearing', {
-                                toward: t(`common:compassToward.${getCompassPoint(bearing)}`),
-                                degrees: Math.round(bearing) % 360,
-                            })}
-                        </Text>
-                    </View>
-                </View>
+                <CompassRow bearing={bearing} heading={heading ?? 0}>
+                    <Text variant="display">{formatDistance(getDistanceM(from, shelter))}</Text>
+                    <Text variant="label">
+                        {t('position.bearing', {
+                            toward: formatToward(bearing),
+                            degrees: Math.round(bearing) % 360,
+                        })}
+                    </Text>
+                </CompassRow>
             </Card>
             <Text variant="caption" color="secondaryText">
                 {t('position.shelterHint')}
@@ -85,8 +82,4 @@ function ShelterCard({ from, shelter }: { from: Position; shelter: Marker }): Re
     );
 }
 
-const styles = StyleSheet.create({
-    card: { paddingTop: 8, gap: 8 },
-    bearing: { paddingTop: 4, flexDirection: 'row', alignItems: 'center', gap: 16 },
-    texts: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { paddingTop: 8, gap: 10 } });

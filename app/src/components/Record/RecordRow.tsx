@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PlaceSummary, RouteSummary } from '../../api/types';
-import { ATTRIBUTES, getRouteCategory } from '../../domain/categories';
+import { ATTRIBUTES } from '../../domain/categories';
 import { useFormatters } from '../../providers/formatters';
 import { createStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
@@ -11,7 +11,10 @@ import { ATTRIBUTE_ICONS } from '../ui/attributeIcons';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
+import { getRecordCategory } from './getRecordCategory';
+import { useGetAccessWarning } from './useGetAccessWarning';
 
 export type RecordSummary = PlaceSummary | RouteSummary;
 
@@ -42,8 +45,7 @@ export function RecordRow({ record, onPress, locationText, action }: RecordRowPr
     const attributes = ATTRIBUTES.filter((name) =>
         isPlace ? record[name] : name === 'lit' && record.lit,
     );
-    const warningKey = getWarningKey(record);
-    const warning = warningKey && t(warningKey);
+    const warning = useGetAccessWarning()(record);
     const label = [
         record.name,
         summary,
@@ -58,11 +60,11 @@ export function RecordRow({ record, onPress, locationText, action }: RecordRowPr
                 onPress={onPress}
                 style={styles.row}
             >
-                <CategoryBadge
-                    category={isPlace ? record.category : getRouteCategory(record.type)}
-                />
+                <Decoration>
+                    <CategoryBadge category={getRecordCategory(record)} />
+                </Decoration>
                 <View style={styles.texts}>
-                    <Text variant="strong" numberOfLines={2}>
+                    <Text variant="strong" numberOfLines={3}>
                         {record.name}
                     </Text>
                     <Text variant="caption" color="secondaryText">
@@ -84,24 +86,15 @@ export function RecordRow({ record, onPress, locationText, action }: RecordRowPr
                         ))}
                     </View>
                 </View>
-                {!action && <Icon name="chevron-right" color="secondaryText" />}
+                {!action && (
+                    <Decoration>
+                        <Icon name="chevron-right" color="secondaryText" />
+                    </Decoration>
+                )}
             </Touchable>
             {action}
         </View>
     );
-}
-
-function getWarningKey(
-    record: RecordSummary,
-): 'removed' | 'closed' | `accessType.${'day_use' | 'reservation'}` | null {
-    if (!record.isVisible) {
-        return 'removed';
-    }
-    if (record.temporarilyClosed) {
-        return 'closed';
-    }
-    const accessType = 'accessType' in record ? record.accessType : null;
-    return accessType && accessType !== 'open' ? `accessType.${accessType}` : null;
 }
 
 const useStyles = createStyles((colors) => ({

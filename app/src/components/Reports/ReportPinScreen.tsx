@@ -8,7 +8,7 @@ import { containsPosition, FINLAND_BOUNDS, type Position } from '../../domain/ge
 import { useToast } from '../../providers/toasts';
 import { useUserLocation } from '../../providers/useUserLocation';
 import { useAppSelector } from '../../store/hooks';
-import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
+import { MapCanvas, type MapController, NO_INSETS } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -21,7 +21,6 @@ const PIN_ZOOM = 14;
 const MIN_PIN_ZOOM = 11;
 const TAP_ZOOM_STEP = 3;
 const PIN_SIZE = 56;
-const NO_INSETS = { top: 0, bottom: 0, left: 0 };
 
 function getPinState(camera: Camera | null): 'tooFar' | 'outside' | 'ready' {
     if (!camera || camera.zoom < MIN_PIN_ZOOM) {

@@ -1,8 +1,9 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ScrollView } from 'react-native';
 import type { PlaceDetail } from '../../api/types';
 import type { Position } from '../../domain/geometry';
 import { MAX_REPORT_LENGTH, type ReportDraft } from '../../domain/submissions';
@@ -39,6 +40,7 @@ export function ReportScreen({ route }: StaticScreenProps<ReportParams | undefin
     const navigation = useNavigation();
     // The place's sheet is open under this screen, so the cache has the place, offline too.
     const place = useQueryClient().getQueryData<PlaceDetail>(['place', placeId]);
+    const scrollRef = useRef<ScrollView>(null);
     const [id] = useState(createUuid);
     const [chosenType, setChosenType] = useState<ReportType>('wrong_info');
     const [text, setText] = useState('');
@@ -65,6 +67,9 @@ export function ReportScreen({ route }: StaticScreenProps<ReportParams | undefin
         setAreErrorsShown(true);
         if (!needsPin && !needsText) {
             submission.mutate();
+        } else {
+            // On a small screen the fields that have errors are below the fold.
+            scrollRef.current?.scrollToEnd();
         }
     }
 
@@ -74,6 +79,7 @@ export function ReportScreen({ route }: StaticScreenProps<ReportParams | undefin
     const contentTitle = (reviewId && t('title.review')) || (photoId && t('title.photo'));
     return (
         <Screen
+            scrollRef={scrollRef}
             title={contentTitle || t(placeId ? 'title.place' : 'types.missing_place')}
             footer={
                 <>

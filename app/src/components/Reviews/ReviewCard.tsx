@@ -6,6 +6,7 @@ import type { Review } from '../../providers/contentQueries';
 import { useFormatters } from '../../providers/formatters';
 import { Avatar } from '../Account/Avatar';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { Stars } from './Stars';
 
 interface ReviewCardProps extends PropsWithChildren {
@@ -22,7 +23,9 @@ export function ReviewCard({ review, title, action, children }: ReviewCardProps)
     return (
         <View style={styles.card}>
             <View style={styles.header}>
-                <Avatar name={review.authorName} />
+                <Decoration>
+                    <Avatar name={review.authorName} />
+                </Decoration>
                 <View style={styles.byline}>
                     <Text variant="strong" numberOfLines={1}>
                         {title ?? review.authorName ?? t('anonymous')}

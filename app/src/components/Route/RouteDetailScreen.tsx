@@ -15,6 +15,7 @@ import { ShareLinkButton } from '../Record/ShareLinkButton';
 import { BackButton } from '../ui/BackButton';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
+import { PinnedText } from '../ui/textScale';
 import { RouteContent } from './RouteContent';
 import { RouteMap } from './RouteMap';
 
@@ -47,7 +48,9 @@ export function RouteDetailScreen({
                 hasSidePanel && styles.panelFooter,
             ]}
         >
-            <RouteActions route={route} />
+            <PinnedText>
+                <RouteActions route={route} />
+            </PinnedText>
         </View>
     );
 

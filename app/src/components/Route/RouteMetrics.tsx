@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ElevationChart } from './ElevationChart';
-import { Metric } from './Metric';
+import { Metric } from '../ui/Metric';
 import { useFormatElevation } from './useFormatElevation';
 
 const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
@@ -63,7 +63,7 @@ export function RouteMetrics({ route, cursorM }: RouteMetricsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-    metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
     missing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     missingText: { flex: 1 },
 });

@@ -11,8 +11,9 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { Text } from '../ui/Text';
+import { Decoration, useIsTextLarge } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
-import { useGetAccessWarning } from './useGetAccessWarning';
+import { useGetAccessWarning } from '../Record/useGetAccessWarning';
 
 const INITIAL_PLACE_COUNT = 15;
 /** Nearer than this, a place is in sight of the route. */
@@ -59,6 +60,7 @@ function PlaceRow({
     const { formatDistance, formatNumber } = useFormatters();
     const openRecord = useOpenRecord();
     const warning = useGetAccessWarning()(place);
+    const isTextLarge = useIsTextLarge();
     const details = [
         t(`common:category.${place.category}`),
         ...LISTED_ATTRIBUTES.map((name) => place[name] && t(`common:attribute.${name}`)),
@@ -66,13 +68,18 @@ function PlaceRow({
             t('offRoute', { distance: formatDistance(place.distanceFromRouteM) }),
     ];
     return (
-        <Touchable onPress={() => openRecord(place)} style={styles.row}>
+        <Touchable
+            onPress={() => openRecord(place)}
+            style={[styles.row, isTextLarge && styles.stackedRow]}
+        >
             {hasDistance && (
                 <Text variant="captionStrong" color="positive" style={styles.distance}>
                     {`${formatNumber(place.distanceAlongM / 1000, 1)}\u00A0km`}
                 </Text>
             )}
-            <CategoryBadge category={place.category} size={36} />
+            <Decoration>
+                <CategoryBadge category={place.category} size={36} />
+            </Decoration>
             <View style={styles.texts}>
                 <Text variant="strong">{place.name}</Text>
                 <Text variant="caption" color="secondaryText">
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 10,
     },
+    stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
     distance: { minWidth: 50 },
-    texts: { flex: 1 },
+    texts: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { Chip } from '../ui/Chip';
 import { RadiusChip } from './RadiusChip';
 
 /** The filters that the map shares, as removable chips. `children` come before them. */
-export function FilterChips({ children }: PropsWithChildren): ReactElement {
+export function ActiveFilterChips({ children }: PropsWithChildren): ReactElement {
     const { t } = useTranslation(['common', 'filters', 'search']);
     const colors = useColors();
     const [filters, changeFilters] = useFilterEditor();

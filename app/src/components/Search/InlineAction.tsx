@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 
 interface InlineActionProps {
     message: string;
@@ -12,8 +13,9 @@ interface InlineActionProps {
 
 /** A remark about the results, with the one action that changes it. */
 export function InlineAction({ message, actionLabel, onPress }: InlineActionProps): ReactElement {
+    const isTextLarge = useIsTextLarge();
     return (
-        <View style={styles.row}>
+        <View style={isTextLarge ? styles.column : styles.row}>
             <Text variant="caption" color="secondaryText" style={styles.message}>
                 {message}
             </Text>
@@ -24,6 +26,7 @@ export function InlineAction({ message, actionLabel, onPress }: InlineActionProp
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    message: { flex: 1 },
-    button: { maxWidth: '50%', paddingHorizontal: 4 },
+    column: { alignItems: 'flex-start' },
+    message: { flexGrow: 1, flexShrink: 1 },
+    button: { paddingHorizontal: 4 },
 });

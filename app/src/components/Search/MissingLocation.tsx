@@ -6,7 +6,7 @@ import { buildNearFilter, type NamedLocation } from '../../services/search/inter
 import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { FilterChips } from './FilterChips';
+import { ActiveFilterChips } from './ActiveFilterChips';
 import { getLocationKey } from './LocationRow';
 import { SearchScrollView } from './SearchScrollView';
 import type { Search } from './useSearch';
@@ -33,7 +33,7 @@ export function MissingLocation({ search, onUpdate, onRetry }: SearchViewProps):
 
     return (
         <SearchScrollView>
-            <FilterChips />
+            <ActiveFilterChips />
             <EmptyState
                 icon={locateFailure ? 'crosshairs-off' : 'map-marker-question-outline'}
                 title={

@@ -10,7 +10,7 @@ import { useFilterEditor } from '../Filters/useFilterEditor';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
-import { FilterChips } from './FilterChips';
+import { ActiveFilterChips } from './ActiveFilterChips';
 import { InlineAction } from './InlineAction';
 import type { SearchViewProps } from './MissingLocation';
 import { NamesakeChoice } from './NamesakeChoice';
@@ -50,7 +50,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
             {!isOnline && results && (
                 <Notice tone="warning" icon="cloud-off-outline" message={t('fallback.offline')} />
             )}
-            <FilterChips>
+            <ActiveFilterChips>
                 {search.keywords !== null && (
                     <RemovableChip
                         icon="magnify"
@@ -58,7 +58,7 @@ export function ResultHeader(props: ResultHeaderProps): ReactElement {
                         onRemove={() => onUpdate({ keywords: null, isFallback: false })}
                     />
                 )}
-            </FilterChips>
+            </ActiveFilterChips>
             {isOnline && search.isFallback && (
                 <InlineAction
                     message={t('fallback.unavailable')}

@@ -14,6 +14,7 @@ import { useShowOnMap } from '../Shell/useShowOnMap';
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
+import { PinnedText } from '../ui/textScale';
 import type { SearchViewProps } from './MissingLocation';
 import { NoResults } from './NoResults';
 import { ResultHeader } from './ResultHeader';
@@ -83,12 +84,14 @@ export function ResultList(props: SearchViewProps): ReactElement {
                 contentContainerStyle={styles.content}
             />
             {data && data.items.length > 0 && (
-                <Button
-                    label={t('common:showOnMap')}
-                    icon="map"
-                    style={styles.mapButton}
-                    onPress={() => showOnMap(getResultBounds(data.items, query))}
-                />
+                <PinnedText>
+                    <Button
+                        label={t('common:showOnMap')}
+                        icon="map"
+                        style={styles.mapButton}
+                        onPress={() => showOnMap(getResultBounds(data.items, query))}
+                    />
+                </PinnedText>
             )}
         </>
     );

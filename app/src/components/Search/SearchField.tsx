@@ -7,6 +7,7 @@ import { createStyles, useColors } from '../../theme/theme';
 import { PAGE_MARGIN, RADIUS, TYPOGRAPHY } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { MAX_PINNED_FONT_SCALE } from '../ui/textScale';
 
 /** The server's limit. */
 const MAX_TEXT_LENGTH = 300;
@@ -48,7 +49,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
                 placeholderTextColor={colors.secondaryText}
                 value={value}
                 maxLength={MAX_TEXT_LENGTH}
-                maxFontSizeMultiplier={2}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 autoFocus
                 autoCapitalize="none"
                 autoCorrect={false}

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { CategoryBadge } from '../ui/CategoryBadge';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { FilterChips } from './FilterChips';
+import { ActiveFilterChips } from './ActiveFilterChips';
 import { RowGroup } from './RowGroup';
 import { SearchScrollView } from './SearchScrollView';
 import { useRecentQueries } from './useRecentQueries';
@@ -47,7 +47,7 @@ export function SearchStart({ onSubmit, onBrowseFilters }: SearchStartProps): Re
             )}
             {hasFilters && (
                 <>
-                    <FilterChips />
+                    <ActiveFilterChips />
                     <Button
                         label={t('browseFilters')}
                         icon="format-list-bulleted"

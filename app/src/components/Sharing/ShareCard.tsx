@@ -16,6 +16,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { Decoration } from '../ui/textScale';
 import { UploadStatus } from './UploadStatus';
 import { useFormatMoment } from './useFormatMoment';
 
@@ -54,12 +55,14 @@ export function ShareCard({ share, now }: { share: Share; now: number }): ReactE
     return (
         <Card>
             <View style={styles.header}>
-                <View style={[styles.badge, isSending && styles.sendingBadge]}>
-                    <Icon
-                        name={isSending ? 'access-point' : 'access-point-off'}
-                        color={isSending ? 'onChrome' : 'secondaryText'}
-                    />
-                </View>
+                <Decoration>
+                    <View style={[styles.badge, isSending && styles.sendingBadge]}>
+                        <Icon
+                            name={isSending ? 'access-point' : 'access-point-off'}
+                            color={isSending ? 'onChrome' : 'secondaryText'}
+                        />
+                    </View>
+                </Decoration>
                 <View style={styles.texts}>
                     <Text variant="heading">{label ?? t('unnamed')}</Text>
                     <Text variant="caption" color="secondaryText">

@@ -3,6 +3,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { PAGE_MARGIN } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -15,15 +18,25 @@ function CrashMessage({ resetErrorBoundary }: FallbackProps): ReactElement {
     const navigation = useNavigation();
     const { t } = useTranslation();
     return (
-        <EmptyState
-            icon="alert-circle-outline"
-            title={t('crash.title')}
-            message={t('crash.message')}
-        >
-            <Button label={t('retry')} onPress={() => resetErrorBoundary()} />
-            {navigation.canGoBack() && (
-                <Button label={t('back')} variant="card" onPress={navigation.goBack} />
-            )}
-        </EmptyState>
+        <SafeAreaView style={styles.screen}>
+            <ScrollView contentContainerStyle={styles.content}>
+                <EmptyState
+                    isFailure
+                    icon="alert-circle-outline"
+                    title={t('crash.title')}
+                    message={t('crash.message')}
+                >
+                    <Button label={t('retry')} onPress={() => resetErrorBoundary()} />
+                    {navigation.canGoBack() && (
+                        <Button label={t('back')} variant="card" onPress={navigation.goBack} />
+                    )}
+                </EmptyState>
+            </ScrollView>
+        </SafeAreaView>
     );
 }
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
+});

@@ -39,9 +39,9 @@ export function ActionMenu({ title, actions, onDismiss }: ActionMenuProps): Reac
             onHidden={() => runAction(pendingAction)}
         >
             <View>
-                {actions.map((action) => (
+                {actions.map((action, index) => (
                     <ListRow
-                        key={action.label}
+                        key={index}
                         title={action.label}
                         icon={action.icon}
                         isDestructive={action.isDestructive}

@@ -6,6 +6,7 @@ import { useColors } from '../../theme/theme';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Decoration } from './textScale';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -50,7 +51,11 @@ export function Button({
             {isLoading ? (
                 <ActivityIndicator color={colors[foreground]} aria-hidden />
             ) : (
-                icon && <Icon name={icon} size={20} color={foreground} />
+                icon && (
+                    <Decoration>
+                        <Icon name={icon} size={20} color={foreground} />
+                    </Decoration>
+                )
             )}
             <Text variant="strong" color={foreground} style={styles.label}>
                 {label}

@@ -31,7 +31,7 @@ export function Chip({
         <Touchable aria-label={label} style={styles.target} {...props}>
             <View style={[styles.pill, styles[surface], isSelected && styles.selected]}>
                 {leading}
-                <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+                <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
                     {label}
                 </Text>
                 {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -44,9 +44,10 @@ const useStyles = createStyles((colors) => ({
     target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
     pill: {
         minHeight: 40,
+        marginVertical: 4,
         minWidth: TOUCH_TARGET,
         paddingHorizontal: 14,
-        borderRadius: 999,
+        borderRadius: TOUCH_TARGET / 2,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

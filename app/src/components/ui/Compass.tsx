@@ -8,7 +8,7 @@ import { FONTS } from '../../theme/tokens';
 const SIZE = 116;
 const TICK_ANGLES = Array.from({ length: 23 }, (_, index) => (index + 1) * 15);
 
-interface CompassProps {
+export interface CompassProps {
     /** Where the arrow points, in degrees clockwise from north. */
     bearing: number;
     /** Where the top of the screen points. */

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/theme';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { Text } from './Text';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './textScale';
 
 interface DialogProps extends PropsWithChildren {
     title: string;
@@ -48,15 +49,18 @@ export function Dialog({
                         { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 },
                     ]}
                 >
-                    <ScrollView
-                        contentContainerStyle={styles.content}
-                        keyboardShouldPersistTaps="handled"
-                    >
-                        <Text role="heading" variant="heading">
-                            {title}
-                        </Text>
-                        {children}
-                    </ScrollView>
+                    {/* A pinned control can open a dialog, whose content scrolls. */}
+                    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+                        <ScrollView
+                            contentContainerStyle={styles.content}
+                            keyboardShouldPersistTaps="handled"
+                        >
+                            <Text role="heading" variant="heading">
+                                {title}
+                            </Text>
+                            {children}
+                        </ScrollView>
+                    </MaxFontScaleContext>
                 </View>
             </KeyboardAvoidingView>
         </Modal>

@@ -18,6 +18,7 @@ export function ErrorState({
     const isOnline = useIsOnline();
     return (
         <EmptyState
+            isFailure
             icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}
             title={t(isOnline ? 'loadFailed' : 'offlineTitle')}
             message={formatError(error)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Decoration } from './textScale';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -28,7 +29,13 @@ export function ListRow({
 }: ListRowProps): ReactElement {
     const content = (
         <>
-            {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'heading'} /> : leading}
+            {icon ? (
+                <Decoration>
+                    <Icon name={icon} color={isDestructive ? 'danger' : 'heading'} />
+                </Decoration>
+            ) : (
+                leading
+            )}
             <View style={styles.texts}>
                 <Text variant="label" color={isDestructive ? 'danger' : 'text'}>
                     {title}

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../providers/formatters';
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
+import { Button } from './Button';
+import { TextField } from './TextField';
 
-interface NameFormProps {
+export interface NameFormProps {
     label: string;
     hint?: string;
     initialName?: string;
@@ -14,6 +14,8 @@ interface NameFormProps {
     /** The error for an empty name. Without it an empty name is accepted. */
     requiredMessage?: string;
     submitLabel?: string;
+    /** False keeps the keyboard closed, for a name that is usually accepted as it is. */
+    autoFocus?: boolean;
     onSubmit: (name: string) => Promise<void>;
     /** Fires after `onSubmit` succeeds, and on Cancel. */
     onClose: () => void;
@@ -24,6 +26,7 @@ export function NameForm({
     initialName = '',
     requiredMessage,
     submitLabel,
+    autoFocus = true,
     onSubmit,
     onClose,
     ...fieldProps
@@ -31,15 +34,12 @@ export function NameForm({
     const { t } = useTranslation();
     const { formatError } = useFormatters();
     const [name, setName] = useState(initialName);
-    const [error, setError] = useState<string | null>(null);
-    const submission = useMutation({
-        mutationFn: onSubmit,
-        onError: (cause) => setError(formatError(cause)),
-    });
+    const [isNameMissing, setIsNameMissing] = useState(false);
+    const submission = useMutation({ mutationFn: onSubmit });
 
     function submit(): void {
         if (name.trim() === '' && requiredMessage) {
-            setError(requiredMessage);
+            setIsNameMissing(true);
         } else if (!submission.isPending) {
             submission.mutate(name.trim(), { onSuccess: onClose });
         }
@@ -50,14 +50,18 @@ export function NameForm({
             <TextField
                 {...fieldProps}
                 value={name}
-                error={error}
+                error={
+                    isNameMissing
+                        ? requiredMessage
+                        : submission.error && formatError(submission.error)
+                }
                 onChangeText={(text) => {
-                    setError(null);
+                    setIsNameMissing(false);
                     setName(text);
                 }}
                 onSubmitEditing={submit}
                 enterKeyHint="done"
-                autoFocus
+                autoFocus={autoFocus}
                 selectTextOnFocus
             />
             <Button

@@ -5,6 +5,7 @@ import { useColors } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Decoration } from './textScale';
 
 interface NoticeProps extends PropsWithChildren {
     tone: 'positive' | 'warning' | 'danger';
@@ -17,7 +18,9 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps): R
     const colors = useColors();
     return (
         <View style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}>
-            <Icon name={icon} size={22} color={tone} />
+            <Decoration>
+                <Icon name={icon} size={22} color={tone} />
+            </Decoration>
             <View style={styles.texts}>
                 {title ? (
                     <Text variant="strong" color={tone}>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { createStyles } from '../../theme/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TOUCH_TARGET } from '../../theme/tokens';
 import { BackButton } from './BackButton';
 import { Text } from './Text';
+import { PinnedText, useIsTextLarge } from './textScale';
 
 interface ScreenProps extends PropsWithChildren {
     title: string;
@@ -16,6 +17,7 @@ interface ScreenProps extends PropsWithChildren {
     footer?: ReactNode;
     /** False when `children` is a list that scrolls and pads itself. */
     isScrollable?: boolean;
+    scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -24,23 +26,32 @@ export function Screen({
     headerAction,
     footer,
     isScrollable = true,
+    scrollRef,
     children,
 }: ScreenProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const isTextLarge = useIsTextLarge();
     const paddingBottom = isTab ? 0 : insets.bottom;
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <View style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
-                <View style={[styles.header, isTab && styles.tabHeader]}>
-                    {!isTab && <BackButton />}
-                    <Text role="heading" variant={isTab ? 'display' : 'title'} style={styles.fill}>
-                        {title}
-                    </Text>
-                    {headerAction}
-                </View>
+                <PinnedText>
+                    <View style={[styles.header, isTab && styles.tabHeader]}>
+                        {!isTab && <BackButton />}
+                        <Text
+                            role="heading"
+                            variant={isTab && !isTextLarge ? 'display' : 'title'}
+                            style={styles.fill}
+                        >
+                            {title}
+                        </Text>
+                        {headerAction}
+                    </View>
+                </PinnedText>
                 {isScrollable ? (
                     <ScrollView
+                        ref={scrollRef}
                         contentContainerStyle={styles.content}
                         keyboardShouldPersistTaps="handled"
                     >
@@ -49,7 +60,11 @@ export function Screen({
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
+                {footer ? (
+                    <PinnedText>
+                        <View style={styles.footer}>{footer}</View>
+                    </PinnedText>
+                ) : null}
             </View>
         </KeyboardAvoidingView>
     );

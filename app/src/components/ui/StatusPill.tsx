@@ -38,6 +38,7 @@ const useStyles = createStyles((colors) => ({
     target: {
         minHeight: TOUCH_TARGET,
         marginVertical: -6,
+        paddingVertical: 6,
         maxWidth: '100%',
         justifyContent: 'center',
     },

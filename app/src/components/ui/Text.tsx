@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
 import { TYPOGRAPHY } from '../../theme/tokens';
+import { MaxFontScaleContext } from './textScale';
+
+/** Large text needs less enlarging. */
+const MAX_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+    display: 1.4,
+    title: 1.4,
+    heading: 1.75,
+};
 
 interface TextProps extends NativeTextProps {
     variant?: keyof typeof TYPOGRAPHY;
@@ -17,11 +25,11 @@ export function Text({
     ...props
 }: TextProps): ReactElement {
     const colors = useColors();
-    const isLarge = variant === 'display' || variant === 'title';
+    const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_SCALES[variant] ?? Infinity);
     return (
         <NativeText
-            maxFontSizeMultiplier={isLarge ? 1.4 : 2}
-            style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
+            maxFontSizeMultiplier={maxFontScale}
+            style={[TYPOGRAPHY[variant], { color: colors[color], minWidth: 0 }, style]}
             {...props}
         />
     );

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStyles, useColors } from '../../theme/theme';
 import { RADIUS, TYPOGRAPHY } from '../../theme/tokens';
 import { Text } from './Text';
+import { MAX_FONT_SCALE } from './textScale';
 
 interface TextFieldProps extends TextInputProps {
     label: string;
@@ -26,7 +27,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
             <TextInput
                 aria-label={label}
                 placeholderTextColor={colors.secondaryText}
-                maxFontSizeMultiplier={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
                 style={[

@@ -6,6 +6,7 @@ import { type Toast, ToastContext } from '../../providers/toasts';
 import { createStyles } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { Text } from './Text';
+import { PinnedText } from './textScale';
 import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 4_000;
@@ -39,24 +40,26 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
                     pointerEvents="box-none"
                     style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
                 >
-                    <View role="alert" style={styles.toast}>
-                        <Text color="onChrome" style={styles.message}>
-                            {toast.message}
-                        </Text>
-                        {toast.action && (
-                            <Touchable
-                                style={styles.action}
-                                onPress={() => {
-                                    setToast(null);
-                                    toast.action?.onPress();
-                                }}
-                            >
-                                <Text variant="strong" color="activeOnChrome">
-                                    {toast.action.label}
-                                </Text>
-                            </Touchable>
-                        )}
-                    </View>
+                    <PinnedText>
+                        <View role="alert" testID="toast" style={styles.toast}>
+                            <Text color="onChrome" style={styles.message}>
+                                {toast.message}
+                            </Text>
+                            {toast.action && (
+                                <Touchable
+                                    style={styles.action}
+                                    onPress={() => {
+                                        setToast(null);
+                                        toast.action?.onPress();
+                                    }}
+                                >
+                                    <Text variant="strong" color="activeOnChrome">
+                                        {toast.action.label}
+                                    </Text>
+                                </Touchable>
+                            )}
+                        </View>
+                    </PinnedText>
                 </View>
             )}
         </ToastContext>

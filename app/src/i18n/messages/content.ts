@@ -100,7 +100,7 @@ export const content = defineMessages({
                 '4': 'Tosi hyvä',
                 '5': 'Erinomainen',
             },
-            textLabel: 'Millaista oli? (vapaaehtoinen)',
+            textLabel: 'Millaista oli? (valinnainen)',
             placeholder: 'Polttopuut, vesi, polun kunto…',
             shownAs: 'Näkyy kaikille nimellä {{name}}',
             offlineHint:
@@ -172,7 +172,7 @@ export const content = defineMessages({
                 '4': 'Mycket bra',
                 '5': 'Utmärkt',
             },
-            textLabel: 'Hur var det? (frivilligt)',
+            textLabel: 'Hur var det? (valfritt)',
             placeholder: 'Ved, vatten, stigen dit…',
             shownAs: 'Visas för alla som {{name}}',
             offlineHint:

@@ -114,7 +114,7 @@ export const directions = defineMessages({
             useMyLocation: 'Käytä omaa sijaintia',
             locating: 'Paikannetaan…',
             notChosen: 'Ei valittu',
-            denied: 'Sijaintia ei ole sallittu',
+            denied: 'Sijaintilupa puuttuu',
             unavailable: 'Sijaintiasi ei löytynyt',
             typeInstead: 'Kirjoita kunta tai kylä, josta lähdet.',
             noMatch: 'Paikkaa ei löytynyt',

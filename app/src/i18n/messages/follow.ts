@@ -99,7 +99,7 @@ export const follow = defineMessages({
             confirm: 'Vaihda reittiä',
         },
         permission: {
-            title: 'Sijaintia ei ole sallittu',
+            title: 'Sijaintilupa puuttuu',
             message:
                 'Tuvalle tarvitsee sijaintisi näyttääkseen sinut reitillä ja varoittaakseen, jos poikkeat siltä.',
         },
@@ -123,7 +123,7 @@ export const follow = defineMessages({
         progressLabel: 'Eteneminen reitillä',
         next: 'Seuraavaksi',
         nearest: 'Lähin',
-        noPlaceAhead: 'Edessä ei ole enää suojia tai nuotiopaikkoja',
+        noPlaceAhead: 'Edessä ei ole enää suojia tai tulipaikkoja',
         heading: 'Suunta {{toward}} · {{degrees}}°',
         reverse: 'Vaihda kulkusuunta',
         recenter: 'Keskitä sijaintiini',
@@ -137,7 +137,7 @@ export const follow = defineMessages({
         },
         signalLost: {
             title: 'GPS-signaali katosi',
-            message: 'Viimeisin sijaintisi on klo {{time}}.',
+            message: 'Sijainti päivittyi viimeksi klo {{time}}.',
         },
         locationOff: {
             title: 'Sijainti ei ole käytössä',
@@ -190,7 +190,7 @@ export const follow = defineMessages({
             confirm: 'Byt led',
         },
         permission: {
-            title: 'Platsåtkomst är inte tillåten',
+            title: 'Platsåtkomst saknas',
             message:
                 'Tuvalle behöver din position för att visa dig på leden och varna om du lämnar den.',
         },
@@ -217,7 +217,7 @@ export const follow = defineMessages({
         heading: 'Riktning {{toward}} · {{degrees}}°',
         reverse: 'Byt riktning',
         recenter: 'Centrera på mig',
-        shareLocation: 'Dela',
+        shareLocation: 'Dela position',
         offRoute: 'Du har lämnat leden',
         wayToRoute: 'Leden är {{distance}} {{toward}}',
         approaching: 'Ta dig till leden',

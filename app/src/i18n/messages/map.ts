@@ -85,7 +85,7 @@ export const map = defineMessages({
         activeFilters: 'Filter, {{count}} på',
         offline: 'Offline',
         showUnknown: 'Visa {{count, number}} utan uppgift',
-        hideUnknown: 'Dölj dem utan uppgift',
+        hideUnknown: 'Dölj platser utan uppgift',
         loading: 'Laddar platser…',
         inView_one: '{{count, number}} plats i vyn',
         inView_other: '{{count, number}} platser i vyn',

@@ -89,7 +89,7 @@ export const place = defineMessages({
         coordinates: 'Koordinater (WGS84)',
         copyCoordinates: 'Kopiera koordinaterna',
         about: 'Beskrivning',
-        report: 'Rapportera fel',
+        report: 'Anmäl ett fel',
         reportHint: 'Är något fel, eller är den stängd?',
     },
 });

@@ -77,9 +77,9 @@ export const reports = defineMessages({
         },
         textLabel: {
             wrong_info: 'Mikä on oikea tieto?',
-            closed: 'Mitä näit? (vapaaehtoinen)',
+            closed: 'Mitä näit? (valinnainen)',
             missing_place: 'Mikä kohde siellä on?',
-            inappropriate: 'Mikä siinä on vialla? (vapaaehtoinen)',
+            inappropriate: 'Mikä siinä on vialla? (valinnainen)',
         },
         placeholder: {
             wrong_info: 'Esimerkiksi: puuhuolto on loppunut',
@@ -98,7 +98,7 @@ export const reports = defineMessages({
             ready: 'Siirrä karttaa, kunnes merkki on kohdallaan.',
             tooFar: 'Lähennä karttaa, jotta merkki osuu tarkasti.',
             outside: 'Kohteen pitää olla Suomessa.',
-            denied: 'Sijaintia ei ole sallittu. Siirrä karttaa käsin.',
+            denied: 'Sijaintilupa puuttuu. Siirrä karttaa käsin.',
             unavailable: 'Sijaintiasi ei löytynyt. Siirrä karttaa käsin.',
         },
         send: 'Lähetä ilmoitus',
@@ -133,9 +133,9 @@ export const reports = defineMessages({
         },
         textLabel: {
             wrong_info: 'Vad borde det stå?',
-            closed: 'Vad såg du? (frivilligt)',
+            closed: 'Vad såg du? (valfritt)',
             missing_place: 'Vad finns där?',
-            inappropriate: 'Vad är fel med det? (frivilligt)',
+            inappropriate: 'Vad är fel med det? (valfritt)',
         },
         placeholder: {
             wrong_info: 'Till exempel: det finns inte längre någon ved',
@@ -154,7 +154,7 @@ export const reports = defineMessages({
             ready: 'Flytta kartan tills nålen står rätt.',
             tooFar: 'Zooma in för att sätta nålen exakt.',
             outside: 'Platsen måste ligga i Finland.',
-            denied: 'Positionen är inte tillåten. Flytta kartan för hand.',
+            denied: 'Platsåtkomst saknas. Flytta kartan för hand.',
             unavailable: 'Din position hittades inte. Flytta kartan för hand.',
         },
         send: 'Skicka anmälan',

@@ -61,7 +61,7 @@ export const route = defineMessages({
         },
         alongRoute: 'Reitin varrella',
         noPlaces:
-            'Tiedossa ei ole suojia, saunoja, nuotiopaikkoja tai pysäköintiä 200 metrin säteellä reitistä.',
+            'Tiedossa ei ole suojia, saunoja, tulipaikkoja tai pysäköintiä 200 metrin säteellä reitistä.',
         showAllPlaces: 'Näytä kaikki {{count}}',
         offRoute: '{{distance}} sivussa reitiltä',
         about: 'Tietoa reitistä',

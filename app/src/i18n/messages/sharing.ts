@@ -89,7 +89,7 @@ export const sharing = defineMessages({
         duration: 'Jakamisen kesto',
         hours: '{{hours}} h',
         untilStopped: 'Kunnes lopetan',
-        label: 'Kenelle? (vapaaehtoinen)',
+        label: 'Kenelle? (valinnainen)',
         labelPlaceholder: 'Esimerkiksi Kotiväki',
         labelHint: 'Nimi näkyy vain sinulle.',
         create: 'Luo linkki',
