@@ -1,8 +1,10 @@
 """The development server: the real API with a printing mailer, test logins and a local base map."""
 
+import logging
 import os
 from pathlib import Path
 
+import structlog
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
@@ -25,6 +27,8 @@ def create_development_app() -> FastAPI:
     """Needs DATABASE_URL and PUBLIC_URL in the environment."""
     for name, value in DEFAULT_ENVIRONMENT.items():
         os.environ.setdefault(name, value)
+    # A line for each request would bury the sign-in codes and the bundlers' errors.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     settings = Settings()
     local_style = build_local_map_style(settings.build_public_url("/dev/basemap"))
     app = create_app(settings, PrintingMailer(), None if settings.mapbox_web_token else local_style)
