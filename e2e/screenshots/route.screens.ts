@@ -1,16 +1,10 @@
 import type { Phone } from '../support/phone';
-import {
-    findRoute,
-    Hiker,
-    HOUR_S,
-    NO_ELEVATION,
-    openModifiedRoute,
-    openRoute,
-} from '../support/routes';
+import { findRoute, Hiker, HOUR_S, openModifiedRoute, openRoute } from '../support/routes';
 import { test } from './capture';
 
 const LOOP = "type = 'hiking' AND topology = 'loop' AND ascent_m > 60 AND length_m > 5000";
-const LINE = "type = 'hiking' AND topology = 'line' AND length_m BETWEEN 4000 AND 9000";
+const LINE =
+    "type = 'hiking' AND topology = 'line' AND branch_count = 0 AND length_m BETWEEN 4000 AND 9000";
 
 function loseSignal(phone: Phone) {
     return phone.page.evaluate(() => window.preview.standIns.device.location.fix.setValue(null));
@@ -27,7 +21,7 @@ test('route-detail', async ({ phone, capture }) => {
     await openRoute(phone, await findRoute("topology = 'network'", 1));
     await capture('network');
     await phone.launch();
-    await openModifiedRoute(phone, await findRoute(LINE), { ...NO_ELEVATION, places: [] });
+    await openRoute(phone, await findRoute('ascent_m IS NULL'));
     await capture('no-elevation');
 });
 
@@ -36,17 +30,11 @@ test('route-errors', async ({ phone, capture }) => {
     await phone.getButton('Retry').waitFor();
     await capture('not-found');
     await phone.launch();
-    const route = await findRoute(LINE);
-    const [vertices] = route.geometry.coordinates;
-    const middle = Math.round(vertices.length / 2);
-    await openModifiedRoute(phone, route, {
-        topology: 'sections',
-        temporarilyClosed: true,
-        geometry: {
-            type: 'MultiLineString',
-            coordinates: [vertices.slice(0, middle - 8), vertices.slice(middle)],
-        },
-    });
+    await openRoute(phone, await findRoute('branch_count > 0'));
+    await capture('branches');
+    await phone.launch();
+    const route = await findRoute("topology = 'sections'");
+    await openModifiedRoute(phone, route, { temporarilyClosed: true, places: [] });
     await capture('sections');
     await phone.setLocationPermission('blocked');
     await capture('permission', phone.getButton('Start following'));

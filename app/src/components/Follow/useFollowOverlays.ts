@@ -7,11 +7,15 @@ import type { FollowSession } from '../../services/tracking/following';
 import { LIGHT_COLORS, MAP_COLORS } from '../../theme/colors';
 import { buildFeature, buildFeatureCollection } from '../MapCanvas/features';
 import { buildCasedLineLayers } from '../MapCanvas/layers';
+import { useRouteLineOverlays } from '../Route/useRouteLineOverlays';
 
 /** The line ahead is sent to the map again only after this much progress. */
 const REDRAW_STEP_M = 10;
 
-const DONE_LAYERS = buildCasedLineLayers('route-done', MAP_COLORS.doneLine, MAP_COLORS.doneCasing);
+const DONE_LAYERS = buildCasedLineLayers('route-done', {
+    lineColor: MAP_COLORS.doneLine,
+    casingColor: MAP_COLORS.doneCasing,
+});
 const AHEAD_LAYERS = buildCasedLineLayers('route-ahead');
 const WAY_BACK_LAYERS: OverlayLayer[] = [
     {
@@ -36,7 +40,7 @@ export function useFollowOverlays(
     const [startM, endM] = progress?.direction === -1 ? [0, alongM] : [alongM, line.lengthM];
     const isFinished = progress?.isFinished;
 
-    const whole = useMemo(() => buildFeatureCollection([buildFeature(detail.geometry)]), [detail]);
+    const whole = useRouteLineOverlays(detail, DONE_LAYERS);
     const ahead = useMemo(() => {
         const coordinates = isFinished ? [] : sliceRouteLine(line, startM, endM);
         return buildFeatureCollection(
@@ -55,7 +59,7 @@ export function useFollowOverlays(
     }, [state]);
 
     return [
-        { id: 'route-done', data: whole, layers: DONE_LAYERS },
+        ...whole,
         { id: 'route-ahead', data: ahead, layers: AHEAD_LAYERS },
         { id: 'way-back', data: wayBack, layers: WAY_BACK_LAYERS },
     ];

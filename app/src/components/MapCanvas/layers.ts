@@ -8,21 +8,20 @@ export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const
 
 export function buildCasedLineLayers(
     id: string,
-    lineColor = MAP_COLORS.routeLine,
-    casingColor = MAP_COLORS.routeCasing,
+    { lineColor = MAP_COLORS.routeLine, casingColor = MAP_COLORS.routeCasing, width = 5 } = {},
 ): OverlayLayer[] {
     return [
         {
             id: `${id}-casing`,
             type: 'line',
             layout: ROUND_LINE,
-            paint: { 'line-color': casingColor, 'line-width': 8 },
+            paint: { 'line-color': casingColor, 'line-width': width + 3 },
         },
         {
             id: `${id}-line`,
             type: 'line',
             layout: ROUND_LINE,
-            paint: { 'line-color': lineColor, 'line-width': 5 },
+            paint: { 'line-color': lineColor, 'line-width': width },
         },
     ];
 }

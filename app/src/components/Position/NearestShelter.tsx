@@ -65,7 +65,7 @@ function ShelterCard({ from, shelter }: { from: Position; shelter: Marker }): Re
                     onPress={() => navigation.navigate('PlaceDetail', { placeId })}
                 />
                 <Divider />
-                <CompassRow bearing={bearing} heading={heading ?? 0}>
+                <CompassRow testID="shelter-bearing" bearing={bearing} heading={heading ?? 0}>
                     <Text variant="display">{formatDistance(getDistanceM(from, shelter))}</Text>
                     <Text variant="label">
                         {t('position.bearing', {

@@ -2,8 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { ScrollView } from 'react-native';
+
 import type { PlaceDetail } from '../../api/types';
 import type { Position } from '../../domain/geometry';
 import { MAX_REPORT_LENGTH, type ReportDraft } from '../../domain/submissions';

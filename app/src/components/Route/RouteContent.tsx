@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RouteDetail } from '../../api/types';
+import { getMainParts } from '../../domain/route/routeLine';
 import type { MutableObservable } from '../../services/observable';
 import { SourceLine } from '../Record/SourceLine';
 import { Notice } from '../ui/Notice';
@@ -54,8 +55,11 @@ export function RouteContent({ route, cursorM }: RouteContentProps): ReactElemen
                 <Notice
                     tone="warning"
                     icon="vector-polyline"
-                    message={t('sectionsMessage', { count: route.geometry.coordinates.length })}
+                    message={t('sectionsMessage', { count: getMainParts(route).length })}
                 />
+            )}
+            {!!route.branchCount && (
+                <Notice tone="positive" icon="source-branch" message={t('branchesMessage')} />
             )}
             <SectionTitle>{t('alongRoute')}</SectionTitle>
             <RoutePlaces route={route} />

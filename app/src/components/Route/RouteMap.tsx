@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import type { RouteDetail } from '../../api/types';
 import type { MapInsets } from '../../domain/camera';
 import { getBounds } from '../../domain/geometry';
-import { buildRouteLine, getPositionAt } from '../../domain/route/routeLine';
+import { buildMainLine, getPositionAt } from '../../domain/route/routeLine';
 import { useObservable } from '../../providers/services';
 import { useUserLocation } from '../../providers/useUserLocation';
 import type { OverlayLayer } from '../../services/mapView';
 import type { Observable } from '../../services/observable';
 import { LIGHT_COLORS, MAP_COLORS } from '../../theme/colors';
-import { buildFeature, buildFeatureCollection, buildPointFeature } from '../MapCanvas/features';
+import { buildFeatureCollection, buildPointFeature } from '../MapCanvas/features';
 import { buildCasedLineLayers } from '../MapCanvas/layers';
 import { MapCanvas, type MapController } from '../MapCanvas/MapCanvas';
 import { usePositionOverlay } from '../MapCanvas/usePositionOverlay';
+import { useRouteLineOverlays } from './useRouteLineOverlays';
 import { useRouteMarkersOverlay } from './useRouteMarkersOverlay';
 
 const ATTRIBUTION_HEIGHT = 20;
@@ -39,14 +40,14 @@ interface RouteMapProps {
 }
 
 export function RouteMap({ route, insets, cursorM }: RouteMapProps): ReactElement {
-    const { geometry, lengthM } = route;
+    const { geometry } = route;
     const mapRef = useRef<MapController>(null);
     const hasUserMoved = useRef(false);
     const [height, setHeight] = useState(0);
     const alongM = useObservable(cursorM);
-    const line = useMemo(() => buildRouteLine(geometry.coordinates, lengthM), [geometry, lengthM]);
+    const line = useMemo(() => buildMainLine(route), [route]);
     const bounds = useMemo(() => getBounds(geometry.coordinates.flat()), [geometry]);
-    const lineData = useMemo(() => buildFeatureCollection([buildFeature(geometry)]), [geometry]);
+    const lineOverlays = useRouteLineOverlays(route, LINE_LAYERS);
     const cursorData = useMemo(
         () =>
             buildFeatureCollection(
@@ -75,7 +76,7 @@ export function RouteMap({ route, insets, cursorM }: RouteMapProps): ReactElemen
                 insets={insets}
                 onUserMove={() => (hasUserMoved.current = true)}
                 overlays={[
-                    { id: 'route', data: lineData, layers: LINE_LAYERS },
+                    ...lineOverlays,
                     markersOverlay,
                     positionOverlay,
                     { id: 'profile-cursor', data: cursorData, layers: CURSOR_LAYERS },

@@ -1,6 +1,6 @@
 import type { RouteDetail } from '../../api/types';
 import { type ElevationProfile, splitProfile } from '../../domain/route/elevationProfile';
-import { buildRouteLine } from '../../domain/route/routeLine';
+import { buildMainLine } from '../../domain/route/routeLine';
 
 export const CHART_HEIGHT = 76;
 const TOP_MARGIN = 8;
@@ -31,7 +31,7 @@ export function buildChartShape(
     const getY = (elevationM: number): number =>
         CHART_HEIGHT - BOTTOM_MARGIN - (elevationM - lowestM) * pointsPerMetre;
 
-    const { distancesM, isPartEnd } = buildRouteLine(route.geometry.coordinates, route.lengthM);
+    const { distancesM, isPartEnd } = buildMainLine(route);
     const boundariesM = distancesM.filter((_, index) => isPartEnd[index]).slice(0, -1);
     const parts = splitProfile(profile, boundariesM).map((points) => {
         const line = `M${points.map(([alongM, elevationM]) => `${getX(alongM).toFixed(1)} ${getY(elevationM).toFixed(1)}`).join('L')}`;

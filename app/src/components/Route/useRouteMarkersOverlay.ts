@@ -3,21 +3,22 @@ import type { Feature } from 'geojson';
 import { useCallback, useMemo } from 'react';
 
 import type { RouteDetail } from '../../api/types';
+import { getMainParts } from '../../domain/route/routeLine';
 import type { MapOverlay } from '../../services/mapView';
 import { buildFeature, buildFeatureCollection, buildPointFeature } from '../MapCanvas/features';
 import { buildMarkerLayer } from '../MapCanvas/layers';
 
 const LAYERS = [buildMarkerLayer('route-markers', 0.8)];
 
-function buildEndFeatures({ geometry, topology }: RouteDetail, isReversed: boolean): Feature[] {
-    if (topology === 'network') {
+function buildEndFeatures(route: RouteDetail, isReversed: boolean): Feature[] {
+    if (route.topology === 'network') {
         return [];
     }
-    const vertices = geometry.coordinates.flat();
+    const vertices = getMainParts(route).flat();
     const ends = [vertices[0], vertices[vertices.length - 1]];
     const [start, finish] = isReversed ? ends.reverse() : ends;
     return [
-        ...(topology === 'loop'
+        ...(route.topology === 'loop'
             ? []
             : [buildFeature({ type: 'Point', coordinates: finish }, { sprite: 'finish' })]),
         buildFeature({ type: 'Point', coordinates: start }, { sprite: 'start' }),

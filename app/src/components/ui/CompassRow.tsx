@@ -7,10 +7,11 @@ import { useIsTextLarge } from './textScale';
 /** A compass with the distance and the direction, which `children` give, beside or under it. */
 export function CompassRow({
     children,
+    testID,
     ...compassProps
-}: PropsWithChildren<CompassProps>): ReactElement {
+}: PropsWithChildren<CompassProps & { testID?: string }>): ReactElement {
     return (
-        <View accessible testID="compass-row" style={useIsTextLarge() ? styles.column : styles.row}>
+        <View accessible testID={testID} style={useIsTextLarge() ? styles.column : styles.row}>
             <Compass {...compassProps} />
             <View style={styles.texts}>{children}</View>
         </View>

@@ -18,6 +18,7 @@ export const route = defineMessages({
             'The trails branch, so you choose your own way. The figures cover every branch.',
         sectionsMessage:
             'The route is mapped in {{count}} separate sections. The gaps between them are not counted.',
+        branchesMessage: 'Side trails are the thin lines on the map. The figures leave them out.',
         closedMessage: 'Check with the maintainer before you set out.',
         lit: {
             yes: 'Lit',
@@ -52,6 +53,7 @@ export const route = defineMessages({
             'Reitti haarautuu, joten valitset kulkusi itse. Luvuissa ovat mukana kaikki haarat.',
         sectionsMessage:
             'Reitti on kartoitettu {{count}} erillisenä osana. Osien välejä ei lasketa pituuteen.',
+        branchesMessage: 'Pistopolut näkyvät kartalla ohuina viivoina. Ne eivät sisälly lukuihin.',
         closedMessage: 'Tarkista tilanne ylläpitäjältä ennen lähtöä.',
         lit: {
             yes: 'Valaistu',
@@ -86,6 +88,7 @@ export const route = defineMessages({
             'Lederna förgrenar sig, så du väljer din egen väg. Siffrorna gäller alla grenar.',
         sectionsMessage:
             'Leden är kartlagd i {{count}} separata delar. Luckorna mellan dem räknas inte.',
+        branchesMessage: 'Avstickare är de tunna linjerna på kartan. De ingår inte i siffrorna.',
         closedMessage: 'Kontrollera läget med den som sköter leden innan du ger dig av.',
         lit: {
             yes: 'Belyst',
