@@ -37,6 +37,15 @@ function toUnsubscribe(started: Promise<Location.LocationSubscription>): Unsubsc
     return () => void subscription.then((active) => active?.remove());
 }
 
+async function requestFix(): Promise<Fix> {
+    const location = await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // With only GPS on, Android would ask for network location and reject when it is refused.
+        mayShowUserSettingsDialog: !(await Location.hasServicesEnabledAsync()),
+    });
+    return toFix(location);
+}
+
 export const locationAdapter: LocationAdapter = {
     getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
     requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermission),
@@ -47,8 +56,8 @@ export const locationAdapter: LocationAdapter = {
                 () => reject(new Error(`No location fix within ${FIX_TIMEOUT_MS} ms`)),
                 FIX_TIMEOUT_MS,
             );
-            Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-                .then((location) => resolve(toFix(location)), reject)
+            requestFix()
+                .then(resolve, reject)
                 .finally(() => clearTimeout(timer));
         }),
     watchFixes: (intervalMs, listener) =>
