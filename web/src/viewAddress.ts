@@ -5,8 +5,10 @@ import { EMPTY_FILTERS, type Filters, filtersSchema } from '@tuvalle/app/src/dom
 import { containsPosition } from '@tuvalle/app/src/domain/geometry';
 
 const MERCATOR_BOUNDS = [-180, -85, 180, 85] as const;
+/** The API's limit for `radiusKm`. */
+const MAX_RADIUS_KM = 1500;
 
-export interface AddressedView {
+interface AddressedView {
     camera: Camera;
     filters: Filters;
 }
@@ -30,22 +32,25 @@ export function formatViewAddress({
     };
 }
 
+/** Returns null for a circle that the API would refuse. */
+function parseNear(text: string): Filters['near'] {
+    const parts = text.split('_');
+    const [lat, lon, radiusKm] = parts.map(Number);
+    const isValid =
+        containsPosition(MERCATOR_BOUNDS, { lat, lon }) &&
+        radiusKm > 0 &&
+        radiusKm <= MAX_RADIUS_KM;
+    return isValid ? { lat, lon, radiusKm, name: parts.slice(3).join('_') } : null;
+}
+
 function parseFilters(parameters: URLSearchParams): Filters {
     const readList = (name: ParameterName): string[] => parameters.get(name)?.split('.') ?? [];
-    const [lat, lon, radiusKm, ...nameParts] = parameters.get('near')?.split('_') ?? [];
     const filters = {
         categories: readList('category'),
         routeTypes: readList('type'),
         attributes: readList('attribute'),
         includeUnknown: parameters.get('unknown') === 'true',
-        near: lat
-            ? {
-                  lat: Number(lat),
-                  lon: Number(lon),
-                  radiusKm: Number(radiusKm),
-                  name: nameParts.join('_'),
-              }
-            : null,
+        near: parseNear(parameters.get('near') ?? ''),
     };
     return filtersSchema.safeParse(filters).data ?? EMPTY_FILTERS;
 }
