@@ -1,3 +1,4 @@
+import { waitForStorage } from './support/map';
 import { expect, type Phone, test } from './support/phone';
 import { findRoute, Hiker, HOUR_S } from './support/routes';
 
@@ -99,8 +100,8 @@ test('My position gives coordinates, 112 and the nearest shelter with no network
     await phone.emitFix({ lat: 62.8924, lon: 27.677 });
     await phone.getButton('My position').click();
     await phone.page.getByTestId('shelter-bearing').waitFor();
-    // Tiles are shown before they are stored; a query waits behind their write.
-    await phone.page.evaluate(() => window.preview.services.database.selectAll('SELECT 1'));
+    // Tiles are shown before they are stored.
+    await waitForStorage(phone);
     await phone.setConnection('airplane');
     await phone.launch();
 

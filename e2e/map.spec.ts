@@ -10,9 +10,8 @@ import {
     waitForMarkers,
     waitForStorage,
 } from './support/map';
+import { KUOPIO } from './support/offline';
 import { expect, fetchJson, type Phone, test } from './support/phone';
-
-const KUOPIO = { lat: 62.8924, lon: 27.677 };
 
 async function fetchCount(path: string) {
     return (await fetchJson<Page<unknown>>(path)).totalCount;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/phone';
-import { findRoute, NO_ELEVATION, openModifiedRoute, openRoute } from './support/routes';
+import { findRoute, openRoute } from './support/routes';
 
 const HIKING_ROUTE = "type = 'hiking' AND topology = 'line' AND ascent_m > 0 AND length_m > 3000";
 
@@ -44,7 +44,7 @@ test('dragging on the profile moves along the route', async ({ phone }) => {
 });
 
 test('a route without elevation data says so instead of showing 0 m', async ({ phone }) => {
-    await openModifiedRoute(phone, await findRoute(HIKING_ROUTE), NO_ELEVATION);
+    await openRoute(phone, await findRoute('ascent_m IS NULL'));
 
     await expect(phone.getText('No elevation data for this route')).toBeVisible();
     await expect(phone.page.getByLabel(/^Ascent:/)).toHaveCount(0);

@@ -1,10 +1,9 @@
 import type { Page as ApiPage, PlaceSummary, RouteSummary } from '../app/src/api/types';
 import { getDistanceM } from '../app/src/domain/geometry';
 import { runSql } from './support/environment';
+import { KUOPIO } from './support/offline';
 import { expect, type Phone, test } from './support/phone';
 import { getResults, submitSearch } from './support/search';
-
-const KUOPIO = { lat: 62.8924, lon: 27.677 };
 
 /** Returns the page that the result list, not a suggestion or a count, loads from `path`. */
 async function waitForResultPage<Item>(phone: Phone, path: string): Promise<ApiPage<Item>> {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page, PlaceSummary, RouteDetail, RouteSummary } from '../../app/src/api/types';
 import { type Bounds, getBoundsAround, type Position } from '../../app/src/domain/geometry';
-import { API_URL } from './environment';
 import { expect, fetchJson, type Phone } from './phone';
+import { sendRequest } from './sharing';
 
 export const KUOPIO = { lat: 62.8924, lon: 27.677 };
 
@@ -39,12 +39,10 @@ export async function downloadArea(phone: Phone, name: string, center: Position,
 /** Creates a ready area on the server, as another phone of the account would. */
 export async function postReadyArea(token: string, name: string, bbox: Bounds) {
     const id = randomUUID();
-    const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
-    const sendJson = async (method: string, path: string, body: object) =>
-        (await fetch(API_URL + path, { method, headers, body: JSON.stringify(body) })).status;
     const area = { id, name, bbox, minZoom: 6, maxZoom: 14, sizeBytes: 244e6 };
-    expect(await sendJson('POST', '/offline-areas', area)).toBe(201);
-    expect(await sendJson('PATCH', `/offline-areas/${id}`, { status: 'ready' })).toBe(200);
+    const creation = await sendRequest('POST', '/offline-areas', token, area);
+    const update = await sendRequest('PATCH', `/offline-areas/${id}`, token, { status: 'ready' });
+    expect([creation.status, update.status]).toEqual([201, 200]);
 }
 
 export async function stallTilesAt(phone: Phone, percent: number | null) {
