@@ -48,6 +48,7 @@ def test_shortcut_is_taken_only_when_a_car_may_use_it(road_map, tags, expected_d
         ("track", {"barrier": "gate"}, 41_000),
         ("track", {"barrier": "gate", "access": "yes"}, 1000),
         ("track", {"barrier": "cattle_grid"}, 1000),
+        ("track", {"barrier": ""}, 1000),
         ("residential", {"barrier": "bollard"}, 41_000),
         ("secondary", {"barrier": "lift_gate"}, 1000),
         ("secondary", {"barrier": "lift_gate", "locked": "yes"}, 41_000),

@@ -55,7 +55,7 @@ def read_barriers(path: Path, major_road_vertices: Points, ferry_vertices: Point
     """An untagged gate is taken as locked, except on a public through road or at a ferry quay."""
     major_road_tree, ferry_tree = KDTree(major_road_vertices), KDTree(ferry_vertices)
     batches = [np.empty((0, 2))]
-    for tags_batch, geometries in read_layer(path, "points", ["barrier"], "barrier IS NOT NULL"):
+    for tags_batch, geometries in read_layer(path, "points", ["barrier"], "barrier <> ''"):
         points = project_points(shapely.get_coordinates(geometries))
         is_passable = np.array([osm_tags.is_barrier_passable(tags) for tags in tags_batch])
         is_untagged_gate = np.array([osm_tags.is_untagged_gate(tags) for tags in tags_batch])
