@@ -1,6 +1,6 @@
 """Chooses where to leave the car."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session
@@ -32,6 +32,8 @@ class Stop:
     kind: RoadEndKind
     road_point: RoadPoint
     parking_name: str | None = None
+    # True when the walk to the destination has been tested and crosses no water.
+    is_known_dry: bool = False
 
 
 def choose_stop(session: Session, destination: Position) -> Stop | None:
@@ -46,9 +48,9 @@ def choose_stop(session: Session, destination: Position) -> Stop | None:
     parking_stops = find_parking_stops(session, destination)
     for stop in parking_stops:
         if not crosses_water(session, stop.road_point.point, target):
-            return stop
+            return replace(stop, is_known_dry=True)
     if dry_point := find_dry_road_point(session, target, nearest):
-        return Stop(RoadEndKind.NEAREST_ROAD, dry_point)
+        return Stop(RoadEndKind.NEAREST_ROAD, dry_point, is_known_dry=True)
     return parking_stops[0] if parking_stops else Stop(RoadEndKind.NEAREST_ROAD, nearest)
 
 

@@ -13,10 +13,7 @@ from tuvalle.directions.models import RoadGraph
 from tuvalle.directions.projection import project_position, unproject_points
 from tuvalle.directions.schemas import Directions, DirectionsGeometry, Refusal, RoadEnd
 from tuvalle.directions.search import PathFinder
-from tuvalle.directions.snapping import (
-    NO_START_CLASSES,
-    find_nearest_road_point,
-)
+from tuvalle.directions.snapping import NO_START_CLASSES, find_nearest_road_point
 from tuvalle.directions.steps import build_steps
 from tuvalle.directions.storage import load_adjacency
 from tuvalle.directions.traversals import RoadPoint, Traversal, build_vertices, find_traversals
@@ -65,7 +62,7 @@ class DirectionsPlanner:
         traversals = find_traversals(session, graph.adjacency, graph.finder, start, end)
         steps = build_steps(graph.adjacency, traversals, end)
         walk_m = end.point.distance(target)
-        is_across_water = crosses_water(session, end.point, target)
+        is_across_water = not stop.is_known_dry and crosses_water(session, end.point, target)
         walk_s = None if is_across_water else round(walk_m / STRAIGHT_LINE_WALKING_SPEED_MPS)
         return Directions(
             distance_m=sum(step.distance_m for step in steps),

@@ -26,10 +26,13 @@ def build_steps(
     adjacency: Adjacency, traversals: list[Traversal], end: RoadPoint
 ) -> list[DirectionsStep]:
     legs = split_legs(adjacency, traversals)
-    starts = [
-        RoadPoint(leg.traversals[0].stretch, leg.traversals[0].start_fraction) for leg in legs
-    ]
-    points = shapely.get_coordinates([road_point.point for road_point in (*starts, end)])
+    firsts = [leg.traversals[0] for leg in legs]
+    starts = shapely.line_interpolate_point(
+        shapely.from_wkb([first.stretch.wkb for first in firsts]),
+        [first.start_fraction for first in firsts],
+        normalized=True,
+    )
+    points = shapely.get_coordinates([*starts, end.point])
     *positions, (lon, lat) = unproject_points(points).tolist()
     steps = [build_step(leg, *position) for leg, position in zip(legs, positions, strict=True)]
     arrival = DirectionsStep(

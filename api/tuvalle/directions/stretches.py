@@ -1,5 +1,6 @@
 """Reads stretches of road: one edge, or consecutive edges on which nothing needs saying."""
 
+from functools import cache
 from typing import Any, NamedTuple
 
 import numpy as np
@@ -35,6 +36,7 @@ class Stretch(NamedTuple):
         return shapely.from_wkb(self.wkb)
 
 
+@cache
 def select_edges() -> Select[*tuple[Any, ...]]:
     columns = [RoadEdge.__table__.columns[name] for name in ("id", "id", *Stretch._fields[2:-1])]
     return select(*columns, func.ST_AsBinary(RoadEdge.geometry))
@@ -67,19 +69,22 @@ SELECT_STRETCHES = text("""
     numbered_arcs AS (
         SELECT *, count(*) FILTER (WHERE starts_stretch) OVER (ORDER BY ordinality) AS stretch
         FROM arcs
+    ),
+    stretches AS (
+        -- Arrays compare by their first element, which finds both ends without sorting.
+        SELECT stretch, min(ARRAY[ordinality, id, tail, tail_bearing]) AS first_arc,
+            max(ARRAY[ordinality, id, head, head_bearing]) AS last_arc,
+            sum(length_m) AS length_m, sum(duration_s) AS duration_s,
+            min(road_class) AS road_class, min(name) AS name, min(number) AS number,
+            bool_or(is_roundabout) AS is_roundabout, ST_MakeLine(line ORDER BY ordinality) AS line
+        FROM numbered_arcs
+        GROUP BY stretch
     )
-    SELECT
-        (array_agg(id ORDER BY ordinality))[1],
-        (array_agg(id ORDER BY ordinality DESC))[1],
-        (array_agg(tail ORDER BY ordinality))[1],
-        (array_agg(head ORDER BY ordinality DESC))[1],
-        (array_agg(tail_bearing ORDER BY ordinality))[1],
-        (array_agg(head_bearing ORDER BY ordinality DESC))[1],
-        sum(length_m), sum(duration_s), road_class, name, number,
+    SELECT first_arc[2], last_arc[2], first_arc[3], last_arc[3], first_arc[4], last_arc[4],
+        length_m, duration_s, road_class, name, number,
         true AS allows_forward, false AS allows_backward, is_roundabout,
-        ST_AsBinary(ST_Simplify(ST_MakeLine(line ORDER BY ordinality), :tolerance_m, true))
-    FROM numbered_arcs
-    GROUP BY stretch, road_class, name, number, is_roundabout
+        ST_AsBinary(ST_Simplify(line, :tolerance_m, true))
+    FROM stretches
     ORDER BY stretch
 """).columns(road_class=RoadEdge.road_class.type)
 

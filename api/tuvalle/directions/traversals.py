@@ -1,6 +1,7 @@
 """A drive as a sequence of whole and partial stretches."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from typing import NamedTuple
 
 import numpy as np
@@ -25,7 +26,7 @@ class RoadPoint:
     # From 0 at the edge's source node to 1 at its target node.
     fraction: float
 
-    @property
+    @cached_property
     def point(self) -> shapely.Point:
         return self.stretch.decode_line().interpolate(self.fraction, normalized=True)
 
