@@ -8,19 +8,10 @@ from numpy.typing import NDArray
 
 from tuvalle.coordinates import Position
 from tuvalle.importers.errors import InvalidRecordError
+from tuvalle.routes.elevation import clean_elevations
 
-# Sources write "no elevation" as -9999, or as 0 in formats that cannot omit it.
-MIN_ELEVATION_M = -100
-MAX_ELEVATION_M = 2500
 # About 1 to 2 m. Survey boundaries have several times the vertices that a screen can show.
 OUTLINE_TOLERANCE_DEGREES = 0.00002
-
-
-def clean_elevations(part: NDArray[np.float64]) -> NDArray[np.float64]:
-    elevations = part[:, 2]
-    is_known = (elevations > MIN_ELEVATION_M) & (elevations < MAX_ELEVATION_M) & (elevations != 0)
-    part[~is_known, 2] = np.nan
-    return part
 
 
 def select_route_parts(parts: Iterable[NDArray[np.float64]]) -> list[NDArray[np.float64]]:

@@ -13,8 +13,9 @@ MIN_REVERSAL_M = 3.0
 MAX_PROFILE_POINTS = 300
 # With less of the route surveyed, a total would be a misleading underestimate.
 MIN_SURVEYED_RATIO = 0.8
-# Values outside this range are no-data markers such as -9999.
-ELEVATION_RANGE_M = (-500.0, 9000.0)
+# Sources write "no elevation" as -9999, or as 0 in formats that cannot omit it.
+MIN_ELEVATION_M = -100
+MAX_ELEVATION_M = 2500
 
 
 @dataclass(frozen=True)
@@ -44,12 +45,18 @@ def measure_elevation(lines: Sequence[Polyline]) -> Elevation | None:
     )
 
 
+def clean_elevations(part: FloatArray) -> FloatArray:
+    """Return `part` with NaN for each no-data marker, which cutting it must not interpolate."""
+    elevations = part[:, 2]
+    is_known = (elevations > MIN_ELEVATION_M) & (elevations < MAX_ELEVATION_M) & (elevations != 0)
+    return np.column_stack([part[:, :2], np.where(is_known, elevations, np.nan)])
+
+
 def resample_line(line: Polyline) -> FloatArray | None:
     """Return rows of distance and elevation every 10 m over the surveyed part of `line`."""
     elevations = line.vertices[:, 2]
-    is_known = (elevations >= ELEVATION_RANGE_M[0]) & (elevations <= ELEVATION_RANGE_M[1])
-    # Formats with a mandatory third coordinate fill it with zeros.
-    if is_known.sum() < 2 or not elevations[is_known].any():
+    is_known = ~np.isnan(elevations)
+    if is_known.sum() < 2:
         return None
     known_m = line.distances_m[is_known]
     distances_m = np.append(np.arange(known_m[0], known_m[-1], SAMPLE_SPACING_M), known_m[-1])

@@ -8,7 +8,7 @@ import shapely
 from numpy.typing import NDArray
 
 from tuvalle.routes.assembly import assemble_lines
-from tuvalle.routes.elevation import measure_elevation
+from tuvalle.routes.elevation import clean_elevations, measure_elevation
 from tuvalle.routes.enums import Topology
 from tuvalle.routes.polyline import Polyline
 
@@ -29,8 +29,10 @@ class RouteMeasurement:
 
 
 def measure_route(parts: Sequence[NDArray[np.float64]]) -> RouteMeasurement:
-    """Each part has rows of longitude, latitude and elevation; an unknown elevation is NaN."""
-    (lines, branches), topology = assemble_lines([Polyline(part) for part in parts])
+    """Each part has rows of longitude, latitude and elevation, which may be unknown."""
+    (lines, branches), topology = assemble_lines(
+        [Polyline(clean_elevations(part)) for part in parts]
+    )
     elevation = measure_elevation(lines)
     start_lon, start_lat = lines[0].vertices[0, :2].tolist()
     return RouteMeasurement(
