@@ -1,6 +1,7 @@
 import type { Category, PlaceSummary, RouteDetail } from '../../api/types';
 import type { Bounds } from '../geometry';
 import { projectLat, projectLon } from '../mercator';
+import { getMainParts } from '../route/routeLine';
 
 export const THUMBNAIL_SIDE = 100;
 const MAX_LINE_COUNT = 10;
@@ -38,7 +39,7 @@ export function buildThumbnail(
 
     const lines = [...routes]
         .sort((first, second) => second.lengthM - first.lengthM)
-        .flatMap(({ geometry }) => geometry.coordinates)
+        .flatMap(getMainParts)
         .slice(0, MAX_LINE_COUNT)
         .map((line) => sampleEvenly(line, MAX_LINE_POINT_COUNT).map(project).join(' '));
     const points = sampleEvenly(places, MAX_POINT_COUNT).map(({ lon, lat, category }) => {

@@ -165,6 +165,14 @@ describe('progress', () => {
         expect(hike.getProgress()?.doneM).toBe(1000);
     });
 
+    test('a stretch walked twice within a knot is passed at the usual pace', () => {
+        const hike = follow('0,0 1000,0 1000,40 1005,0 1005,40 1010,0 2000,0');
+
+        hike.sendFixes('800,0 840,0 880,0 920,0 960,0 1000,0 1000,40 1003,0 1002,40');
+
+        expect(hike.getProgress()?.doneM).toBeCloseTo(1120, -1);
+    });
+
     test('a gap between sections is not counted', () => {
         const hike = follow(['0,0 1000,0', '1500,0 2500,0'], { topology: 'sections' });
 
@@ -181,6 +189,14 @@ describe('the finish', () => {
         hike.walk(`${LOOP} 0,0 15,0`);
 
         expect(hike.getProgress()).toMatchObject({ isFinished: true, remainingM: 0 });
+    });
+
+    test('a line that ends in a hook is finished beside its end', () => {
+        const hike = follow('0,0 1020,0 1020,10 1000,10');
+
+        hike.walk('0,0 990,0');
+
+        expect(hike.getProgress()?.isFinished).toBe(true);
     });
 
     test('a second lap withdraws the finish', () => {

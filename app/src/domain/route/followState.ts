@@ -13,6 +13,7 @@ import { findNearestPoint, type FollowedRoute } from './followedRoute';
 import {
     advanceMatch,
     getRemainingM,
+    type Hypothesis,
     type Match,
     matchSchema,
     reverseMatch,
@@ -23,6 +24,7 @@ const MAX_ACCURACY_M = 100;
 /** After a longer pause the user may be anywhere, which is a new start and no cause for alarm. */
 const RESTART_PAUSE_MS = 30 * 60_000;
 const FINISH_DISTANCE_M = 25;
+const MAX_FINAL_HOOK_M = 75;
 /** The finish is withdrawn beyond this, as when a second lap or the walk back has begun. */
 const FINISH_EXIT_DISTANCE_M = 150;
 /** Someone who joins a loop just before its official end has not finished it. */
@@ -64,7 +66,17 @@ function updateMatch(route: FollowedRoute, previous: FollowState | null, fix: Fi
         : startMatch(observation, route.line.lengthM);
 }
 
-function isAtFinish({ detail }: FollowedRoute, match: Match, wasFinished: boolean): boolean {
+/** A line that ends in a hook is finished from beside its end, as GPS cannot resolve the hook. */
+function getFinishDistanceM({ line }: FollowedRoute, best: Hypothesis): number {
+    const remainingM = getRemainingM(best, line.lengthM);
+    const end = line.vertices[best.direction === 1 ? line.vertices.length - 1 : 0];
+    return remainingM > MAX_FINAL_HOOK_M
+        ? remainingM
+        : Math.min(remainingM, getDistanceM(best.fix, end));
+}
+
+function isAtFinish(route: FollowedRoute, match: Match, wasFinished: boolean): boolean {
+    const { detail } = route;
     const [best] = match.hypotheses;
     const remainingM = getRemainingM(best, detail.lengthM);
     if (wasFinished) {
@@ -72,7 +84,7 @@ function isAtFinish({ detail }: FollowedRoute, match: Match, wasFinished: boolea
     }
     const minAdvanceM = detail.topology === 'loop' ? MIN_LOOP_ADVANCE_M : MIN_LINE_ADVANCE_M;
     return (
-        remainingM <= FINISH_DISTANCE_M &&
+        getFinishDistanceM(route, best) <= FINISH_DISTANCE_M &&
         best.offsetM <= 2 * FINISH_DISTANCE_M &&
         best.advancedM >= Math.min(minAdvanceM, detail.lengthM / 2)
     );

@@ -1,7 +1,7 @@
 import type { RouteDetail, Schemas } from '../../api/types';
 import type { Position } from '../geometry';
 import { buildRouteIndex, type RouteIndex, type RoutePoint } from './routeIndex';
-import { buildMainLine, buildRouteLine, getMainParts, type RouteLine } from './routeLine';
+import { buildMainLine, buildRouteLine, getBranches, type RouteLine } from './routeLine';
 
 export type RoutePlace = Schemas['RoutePlace'];
 
@@ -28,7 +28,7 @@ export interface FollowedRoute {
 export function prepareRoute(detail: RouteDetail): FollowedRoute {
     const line = buildMainLine(detail);
     const index = buildRouteIndex(line);
-    const branches = detail.geometry.coordinates.slice(getMainParts(detail).length);
+    const branches = getBranches(detail);
     // Distances along the branches are never read, so their length does not matter.
     const branchIndex = branches.length > 0 ? buildRouteIndex(buildRouteLine(branches, 0)) : null;
     const placePasses = detail.places

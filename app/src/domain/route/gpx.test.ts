@@ -8,6 +8,10 @@ test('each part is its own track segment', () => {
     expect(buildGpx(route).match(/<trkseg>/g)).toHaveLength(2);
 });
 
+test('branches are a track of their own', () => {
+    expect(buildGpx({ ...route, branchCount: 1 }).match(/<trk>/g)).toHaveLength(2);
+});
+
 test('places are waypoints', () => {
     const gpx = buildGpx({ ...route, places: [buildRoutePlace('Laavu', [0, 0])] });
 

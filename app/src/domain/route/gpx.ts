@@ -1,4 +1,5 @@
 import type { RouteDetail } from '../../api/types';
+import { type Coordinates, getBranches, getMainParts } from './routeLine';
 
 const MAX_FILE_NAME_LENGTH = 60;
 const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
@@ -11,10 +12,24 @@ function buildTextElement(tag: string, text: string): string {
     return `<${tag}>${escaped}</${tag}>`;
 }
 
-/** Returns GPX 1.1 with one track segment per part, so that no gap is bridged. */
+/** Each part is its own segment, so that no gap is bridged. */
+function buildTrack(name: string, parts: Coordinates): string[] {
+    return [
+        `<trk>${buildTextElement('name', name)}`,
+        ...parts.flatMap((part) => [
+            '<trkseg>',
+            ...part.map(([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"/>`),
+            '</trkseg>',
+        ]),
+        '</trk>',
+    ];
+}
+
+/** Returns GPX 1.1 with the places, the main line and, as a second track, any branches. */
 export function buildGpx(route: RouteDetail): string {
     const name = buildTextElement('name', route.name);
     const credit = buildTextElement('desc', route.credit ?? route.providerName);
+    const branches = getBranches(route);
     return [
         '<?xml version="1.0" encoding="UTF-8"?>',
         '<gpx version="1.1" creator="Tuvalle" xmlns="http://www.topografix.com/GPX/1/1">',
@@ -23,13 +38,9 @@ export function buildGpx(route: RouteDetail): string {
             ({ lat, lon, name, category }) =>
                 `<wpt lat="${lat}" lon="${lon}">${buildTextElement('name', name)}${buildTextElement('type', category)}</wpt>`,
         ),
-        `<trk>${name}`,
-        ...route.geometry.coordinates.flatMap((part) => [
-            '<trkseg>',
-            ...part.map(([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"/>`),
-            '</trkseg>',
-        ]),
-        '</trk>',
+        ...buildTrack(route.name, getMainParts(route)),
+        // A watch navigates a track's segments in order, which would put the spurs after the finish.
+        ...(branches.length > 0 ? buildTrack(`${route.name} (2)`, branches) : []),
         '</gpx>',
         '',
     ].join('\n');

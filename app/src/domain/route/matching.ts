@@ -31,9 +31,9 @@ const REVERSE_START_COST = 20;
 const MIDWAY_START_COST = 45;
 const LATE_START_COST = 100;
 const END_ZONE_M = 100;
-/** Breaks ties in favour of less distance done, and of less movement. */
+/** Breaks ties in favour of less distance done, and of a steady pace along the line. */
 const MAX_TIE_COST = 10;
-const TIE_COST_PER_METRE = 0.01;
+const PACE_CHANGE_COST_PER_METRE = 0.2;
 /** Ignoring one fix is cheaper than an impossible speed, and ignoring two than a jump. */
 const IGNORED_FIX_COST = 120;
 const SPEEDING_COST_PER_METRE = 6;
@@ -152,6 +152,7 @@ function moveHypothesis(
         Math.min(jumpM, MAX_JUMP_COST),
         Math.min(SPEEDING_COST_PER_METRE * speedingM, MAX_SPEEDING_COST),
     );
+    const paceChangeM = Math.abs(forwardM - from.speedMps * elapsedS);
 
     // A jump says nothing about the direction of travel.
     const behindM = jumpM > REVERSAL_DISTANCE_M ? 0 : from.backtrackM - forwardM;
@@ -169,7 +170,7 @@ function moveHypothesis(
             from.cost +
             offsetCost +
             movementCost +
-            Math.min(TIE_COST_PER_METRE * Math.abs(forwardM), MAX_TIE_COST) +
+            Math.min(PACE_CHANGE_COST_PER_METRE * paceChangeM, MAX_TIE_COST) +
             (isReversed ? behindM : 0),
         offsetM: pass.offsetM,
         fix,

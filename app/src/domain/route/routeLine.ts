@@ -39,6 +39,11 @@ export function getMainParts({ geometry, branchCount = 0 }: RouteDetail): Coordi
     return geometry.coordinates.slice(0, geometry.coordinates.length - branchCount);
 }
 
+/** Returns the spurs and alternatives beside the main line. */
+export function getBranches(route: RouteDetail): Coordinates {
+    return route.geometry.coordinates.slice(getMainParts(route).length);
+}
+
 export function buildMainLine(route: RouteDetail): RouteLine {
     return buildRouteLine(getMainParts(route), route.lengthM);
 }
