@@ -173,6 +173,14 @@ describe('progress', () => {
         expect(hike.getProgress()?.doneM).toBeCloseTo(1120, -1);
     });
 
+    test('progress on a switchback does not fall back to its first pass', () => {
+        const hike = follow('0,0 1000,0 940,10 2000,10');
+
+        hike.sendFixes('800,0 860,0 920,0 980,0 960,0 980,0');
+
+        expect(hike.getProgress()?.doneM).toBeCloseTo(1100, -1);
+    });
+
     test('a gap between sections is not counted', () => {
         const hike = follow(['0,0 1000,0', '1500,0 2500,0'], { topology: 'sections' });
 

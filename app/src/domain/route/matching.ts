@@ -193,11 +193,17 @@ function moveHypotheses(hypotheses: Hypothesis[], observation: Observation): Hyp
     });
 }
 
-/** Puts first the best hypothesis near `shown`, unless another is clearly better. */
+/** One that is behind `shown` without having walked back is on an earlier pass. */
+function canSucceed({ alongM, backtrackM }: Hypothesis, shown: Hypothesis): boolean {
+    const forwardM = (alongM - shown.alongM) * shown.direction;
+    return Math.abs(forwardM) <= SUCCESSOR_DISTANCE_M && forwardM + backtrackM >= -POSITION_NOISE_M;
+}
+
+/** Puts first the best successor of `shown`, unless another is clearly better. */
 function keepShownFirst(sorted: Hypothesis[], shown: Hypothesis): Hypothesis[] {
     const successor = sorted.find(
         (hypothesis) =>
-            Math.abs(hypothesis.alongM - shown.alongM) <= SUCCESSOR_DISTANCE_M &&
+            canSucceed(hypothesis, shown) &&
             getScore(hypothesis) <= getScore(sorted[0]) + SWITCHING_MARGIN,
     );
     return successor ? [successor, ...sorted.filter((other) => other !== successor)] : sorted;
