@@ -95,6 +95,21 @@ def test_reads_kmz(tmp_path):
     assert (place.source_id, place.name, place.category) == ("k7", "Särkikota", "kota")
 
 
+def test_refuses_a_path_that_would_open_another_file(tmp_path):
+    (tmp_path / "new!.kml").write_text(KML)
+
+    with pytest.raises(ImportFailedError, match='remove the "!" from its path'):
+        read_file(tmp_path / "new!.kml")
+
+
+def test_says_to_unzip_an_archive_that_holds_a_directory(tmp_path):
+    with zipfile.ZipFile(tmp_path / "a.zip", "w") as archive:
+        archive.writestr("places/doc.kml", KML)
+
+    with pytest.raises(ImportFailedError, match="Unzip it"):
+        read_file(tmp_path / "a.zip")
+
+
 def test_keeps_yes_no_and_not_known_apart(read_features):
     values = {"a": True, "b": False, "c": None}
 

@@ -52,12 +52,17 @@ class ReadOptions:
 @contextmanager
 def translate_gdal_errors(path: Path) -> Iterator[None]:
     """GDAL reports some damage only as a warning, and then returns the part that it could read."""
+    # pyogrio would take the part after "!" for the path, and could open another file.
+    if "!" in str(path):
+        raise ImportFailedError(f'cannot read {path}: remove the "!" from its path')
     with warnings.catch_warnings(record=True) as caught_warnings:
         warnings.simplefilter("always")
         try:
             yield
         except (DataSourceError, DataLayerError) as error:
             cause = str(error).split("; It might help")[0]
+            if path.suffix.lower() == ".zip":
+                cause = "its top level holds no supported file. Unzip it and name the file inside"
             raise ImportFailedError(f"cannot read {path.name}: {cause}") from error
     for warning in caught_warnings:
         if any(word in str(warning.message).lower() for word in ("error", "fail", "corrupt")):
