@@ -21,7 +21,7 @@ export interface Preview {
         tracking: TrackingStandIn;
         offline: OfflineStandIn;
     };
-    setFontScale: (fontScale: number) => void;
+    setFontScale: (fontScale: number) => Promise<void>;
 }
 
 declare global {

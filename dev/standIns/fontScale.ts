@@ -40,7 +40,7 @@ function scaleText(element: HTMLElement, fontScale: number): void {
 }
 
 /** Returns the function that sets the scale. Call this before the app first renders. */
-export function createFontScaleStandIn(): (fontScale: number) => void {
+export function createFontScaleStandIn(): (fontScale: number) => Promise<void> {
     let currentScale = 1;
     const observer = new MutationObserver(scaleNewText);
 
@@ -54,12 +54,16 @@ export function createFontScaleStandIn(): (fontScale: number) => void {
     // This listener is the first, so those of the app receive the changed scale.
     Dimensions.addEventListener('change', ({ window }) => (window.fontScale = currentScale));
 
-    return (fontScale) => {
+    return async (fontScale) => {
         currentScale = fontScale;
         observer.disconnect();
         document
             .querySelectorAll('.scaled-text')
             .forEach((element) => element.classList.remove('scaled-text'));
+        visualViewport?.dispatchEvent(new Event('resize'));
+        // The app first chooses its text sizes for the new scale.
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
         if (fontScale !== 1) {
             scaleNewText();
             observer.observe(document.body, {
@@ -68,6 +72,5 @@ export function createFontScaleStandIn(): (fontScale: number) => void {
                 attributeFilter: ['class'],
             });
         }
-        visualViewport?.dispatchEvent(new Event('resize'));
     };
 }

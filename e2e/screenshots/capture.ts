@@ -17,8 +17,8 @@ type Capture = (state: string, trigger?: Trigger) => Promise<void>;
 async function applyVariant(page: Page, devTools: CDPSession, variant: Variant) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
     await page.setViewportSize({ width: variant.width, height: variant.height });
-    await page.evaluate(({ language, appearance, fontScale }) => {
-        window.preview.setFontScale(fontScale);
+    await page.evaluate(async ({ language, appearance, fontScale }) => {
+        await window.preview.setFontScale(fontScale);
         window.preview.services.store.dispatch({
             type: 'preferences/updatePreferences',
             payload: { language, appearance },

@@ -58,6 +58,15 @@ test('follow-states', async ({ phone, capture }) => {
     const hiker = new Hiker(phone, await findRoute("topology = 'network'", 1));
     await hiker.startFollowing();
     await capture('locating');
+    await phone.page.evaluate(
+        (position) =>
+            window.preview.standIns.tracking.adapters.locationTask.emitFix({
+                ...position,
+                accuracyM: 2000,
+            }),
+        hiker.getPosition(),
+    );
+    await capture('approximate');
     await hiker.sendFix(hiker.getPosition(), -2 * HOUR_S);
     await capture('signal-lost');
     await hiker.sendFix(hiker.getPosition(), 2 * HOUR_S);

@@ -18,7 +18,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
-import { useIsTextLarge } from '../ui/textScale';
+import { useUnscaledWidth } from '../ui/textScale';
 import { CategoryGrid } from './CategoryGrid';
 import { RemovableChip } from './RemovableChip';
 import { ROUTE_TYPE_ICONS } from './routeTypeIcons';
@@ -26,13 +26,15 @@ import { ToggleRow } from './ToggleRow';
 import { useFilterCounts } from './useFilterCounts';
 import { useFilterEditor } from './useFilterEditor';
 
+const MIN_WIDTH_FOR_RESET_LABEL = 340;
+
 /** Every change applies at once; the button at the bottom only returns to the map. */
 export function FiltersScreen(): ReactElement {
     const { t } = useTranslation(['filters', 'common']);
     const navigation = useNavigation();
     const [filters, changeFilters] = useFilterEditor();
     const resetFilters = (): void => changeFilters(EMPTY_FILTERS);
-    const isTextLarge = useIsTextLarge();
+    const isNarrow = useUnscaledWidth() < MIN_WIDTH_FOR_RESET_LABEL;
     const counts = useFilterCounts(filters);
     const { near, routeTypes, attributes, includeUnknown } = filters;
 
@@ -49,7 +51,7 @@ export function FiltersScreen(): ReactElement {
         <Screen
             title={t('title')}
             headerAction={
-                isTextLarge ? (
+                isNarrow ? (
                     <IconButton
                         icon="filter-remove-outline"
                         label={t('reset')}

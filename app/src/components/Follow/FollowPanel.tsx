@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Progress } from '../../domain/route/progress';
@@ -13,7 +13,7 @@ import { Metric } from '../ui/Metric';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
-import { useIsTextLarge } from '../ui/textScale';
+import { useIsTextLarge, useUnscaledWidth } from '../ui/textScale';
 import { NextPlaceRow } from './NextPlaceRow';
 
 const MIN_WIDTH_FOR_SHARE_LABEL = 350;
@@ -64,8 +64,7 @@ export function FollowPanel({
     const navigation = useNavigation();
     const { formatDistance } = useFormatters();
     const paddingBottom = useSafeAreaInsets().bottom + 12;
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width / fontScale < MIN_WIDTH_FOR_SHARE_LABEL;
+    const isNarrow = useUnscaledWidth() < MIN_WIDTH_FOR_SHARE_LABEL;
     const isTextLarge = useIsTextLarge();
     const openSharing = (): void => navigation.navigate('ShareLocation');
     const isFinished = progress?.isFinished;

@@ -7,6 +7,9 @@ import type { FollowSession } from '../../services/tracking/following';
 import { useIsFixOutdated } from '../Position/useIsFixOutdated';
 import type { IconName } from '../ui/Icon';
 
+/** A phone that allows only approximate location reports no better than this. */
+const APPROXIMATE_ACCURACY_M = 1000;
+
 export interface FollowStatus {
     tone: 'neutral' | 'positive' | 'warning' | 'danger';
     title: string;
@@ -21,8 +24,9 @@ export interface FollowStatus {
 export function useFollowStatus({ route, state }: FollowSession): FollowStatus | null {
     const { t } = useTranslation('follow');
     const { formatDistance, formatTime, formatToward } = useFormatters();
-    const { tracker, openSettings } = useServices();
+    const { tracker, lastFix, openSettings } = useServices();
     const hasFailed = useObservable(tracker.hasFailed);
+    const accuracyM = useObservable(lastFix)?.accuracyM ?? 0;
     const isSignalLost = useIsFixOutdated(state?.fix ?? null);
 
     if (state?.finishedAt) {
@@ -39,6 +43,15 @@ export function useFollowStatus({ route, state }: FollowSession): FollowStatus |
             icon: 'crosshairs-off',
             title: t('locationOff.title'),
             message: t('locationOff.message'),
+            onPress: () => void openSettings?.(),
+        };
+    }
+    if (accuracyM >= APPROXIMATE_ACCURACY_M && (!state || isSignalLost)) {
+        return {
+            tone: 'warning',
+            icon: 'crosshairs-question',
+            title: t('approximate.title'),
+            message: t('approximate.message'),
             onPress: () => void openSettings?.(),
         };
     }

@@ -112,7 +112,7 @@ export function ListSheet({
                         role="heading"
                         variant="strong"
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.1}
+                        maxFontScale={1.1}
                         style={styles.title}
                     >
                         {titles[status]}

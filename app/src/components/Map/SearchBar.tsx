@@ -38,7 +38,7 @@ export function SearchBar(): ReactElement {
                 />
                 {count > 0 && (
                     <View aria-hidden style={styles.badge}>
-                        <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1}>
+                        <Text variant="captionStrong" color="onPrimary" maxFontScale={1}>
                             {count}
                         </Text>
                     </View>

@@ -79,15 +79,11 @@ export function SelectionPanel({
                                 variant="heading"
                                 color={isOutdated ? 'secondaryText' : 'text'}
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={1.2}
+                                maxFontScale={1.2}
                             >
                                 {value}
                             </Text>
-                            <Text
-                                variant="caption"
-                                color="secondaryText"
-                                maxFontSizeMultiplier={1.2}
-                            >
+                            <Text variant="caption" color="secondaryText" maxFontScale={1.2}>
                                 {label}
                             </Text>
                         </View>

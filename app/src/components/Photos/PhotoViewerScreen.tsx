@@ -76,7 +76,7 @@ export function PhotoViewerScreen({ route }: StaticScreenProps<PhotoViewerParams
                                 <Text variant="strong" numberOfLines={1}>
                                     {photo.authorName ?? t('anonymous')}
                                 </Text>
-                                <Text variant="caption" color="secondaryText">
+                                <Text variant="caption" color="secondaryText" maxFontScale={1.6}>
                                     {`${formatDate(photo.createdAt)} · ${index + 1} / ${totalCount}`}
                                 </Text>
                             </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../providers/services';
+import { useIsOnline, useObservable, useServices } from '../../providers/services';
 import type { Share } from '../../services/sharing/shareStore';
 import { getUploadIntervalMs } from '../../services/sharing/shareTracking';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +15,9 @@ export function UploadStatus({ share, now }: { share: Share; now: number }): Rea
     const { status, lastUploadAt } = share;
     const { t } = useTranslation('sharing');
     const formatMoment = useFormatMoment(now);
+    const { tracker, session } = useServices();
+    const hasTaskFailed = useObservable(tracker.hasFailed);
+    const isSessionExpired = useObservable(session.isExpired);
     const isOnline = useIsOnline();
     const isBatteryMode = useAppSelector((state) => state.preferences.isBatteryMode);
     const title =
@@ -32,6 +35,10 @@ export function UploadStatus({ share, now }: { share: Share; now: number }): Rea
     }
     if (lastUploadAt === null) {
         return <Notice tone="warning" icon="crosshairs-question" title={title} />;
+    }
+    // The screen gives the cause above the links.
+    if (hasTaskFailed || isSessionExpired) {
+        return <Notice tone="warning" icon="clock-alert-outline" title={title} />;
     }
     if (now - lastUploadAt > OVERDUE_INTERVAL_COUNT * getUploadIntervalMs(isBatteryMode)) {
         return (

@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                             <Text
                                 color={color}
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={1.1}
+                                maxFontScale={1.1}
                                 style={[styles.label, isFocused && styles.focusedLabel]}
                             >
                                 {t(labelKey)}

@@ -57,7 +57,7 @@ export function Button({
                     </Decoration>
                 )
             )}
-            <Text variant="strong" color={foreground} style={styles.label}>
+            <Text variant="strong" color={foreground} maxFontScale={1.75} style={styles.label}>
                 {label}
             </Text>
         </Touchable>

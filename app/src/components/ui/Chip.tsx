@@ -31,7 +31,13 @@ export function Chip({
         <Touchable aria-label={label} style={styles.target} {...props}>
             <View style={[styles.pill, styles[surface], isSelected && styles.selected]}>
                 {leading}
-                <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
+                <Text
+                    variant="label"
+                    color={color}
+                    numberOfLines={2}
+                    maxFontScale={1.6}
+                    style={styles.label}
+                >
                     {label}
                 </Text>
                 {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -13,22 +13,24 @@ const MAX_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
     heading: 1.75,
 };
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'maxFontSizeMultiplier'> {
     variant?: keyof typeof TYPOGRAPHY;
     color?: ColorName;
+    /** Lowers the limit that the variant and `PinnedText` set. */
+    maxFontScale?: number;
 }
 
 export function Text({
     variant = 'body',
     color = 'text',
+    maxFontScale = MAX_SCALES[variant] ?? Infinity,
     style,
     ...props
 }: TextProps): ReactElement {
     const colors = useColors();
-    const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_SCALES[variant] ?? Infinity);
     return (
         <NativeText
-            maxFontSizeMultiplier={maxFontScale}
+            maxFontSizeMultiplier={Math.min(maxFontScale, use(MaxFontScaleContext))}
             style={[TYPOGRAPHY[variant], { color: colors[color], minWidth: 0 }, style]}
             {...props}
         />

@@ -9,7 +9,7 @@ import { useWindowDimensions } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
 export const MAX_PINNED_FONT_SCALE = 1.3;
-/** The window's width at the default text size under which a row has no room for a picture. */
+/** The unscaled width under which a row has no room for a picture. */
 const MIN_UNSCALED_WIDTH = 260;
 
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
@@ -19,10 +19,15 @@ export function PinnedText({ children }: PropsWithChildren): ReactElement {
     return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }
 
+/** The window's width divided by the text's scale: how much text fits on a line. */
+export function useUnscaledWidth(): number {
+    const { width, fontScale } = useWindowDimensions();
+    return width / Math.min(fontScale, use(MaxFontScaleContext));
+}
+
 /** True when the text is so large for the window that long words need a row's whole width. */
 export function useIsTextLarge(): boolean {
-    const { width, fontScale } = useWindowDimensions();
-    return width / Math.min(fontScale, use(MaxFontScaleContext)) < MIN_UNSCALED_WIDTH;
+    return useUnscaledWidth() < MIN_UNSCALED_WIDTH;
 }
 
 /** An icon or a picture that gives its room to large text. */

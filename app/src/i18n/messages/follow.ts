@@ -51,6 +51,10 @@ export const follow = defineMessages({
             title: 'GPS signal lost',
             message: 'Your last position is from {{time}}.',
         },
+        approximate: {
+            title: 'Your position is too rough',
+            message: 'Tap to allow precise location in Settings.',
+        },
         locationOff: {
             title: 'Location is off',
             message: 'Tap to allow it in Settings.',
@@ -138,6 +142,10 @@ export const follow = defineMessages({
         signalLost: {
             title: 'GPS-signaali katosi',
             message: 'Sijainti päivittyi viimeksi klo {{time}}.',
+        },
+        approximate: {
+            title: 'Sijainti on epätarkka',
+            message: 'Salli tarkka sijainti asetuksista napauttamalla.',
         },
         locationOff: {
             title: 'Sijainti ei ole käytössä',
@@ -229,6 +237,10 @@ export const follow = defineMessages({
             title: 'GPS-signalen är borta',
             message: 'Din senaste position är från kl. {{time}}.',
         },
+        approximate: {
+            title: 'Positionen är för grov',
+            message: 'Tryck för att tillåta exakt plats i Inställningar.',
+        },
         locationOff: {
             title: 'Platstjänster är av',
             message: 'Tryck för att tillåta dem i Inställningar.',
@@ -251,8 +263,8 @@ export const follow = defineMessages({
             title: 'Min position',
             instruction: 'Läs upp detta för 112',
             format: 'WGS84, grader och minuter',
-            accuracy: 'Noggrannhet {{distance}}',
-            accuracyUnknown: 'Okänd noggrannhet',
+            accuracy: 'Precision {{distance}}',
+            accuracyUnknown: 'Okänd precision',
             updated: 'Uppdaterad kl. {{time}}',
             outdated:
                 'Det här är din senast kända position ({{time}}). Du kan ha rört dig sedan dess.',
