@@ -70,6 +70,12 @@ def test_partly_overlapping_parts_become_one_line():
     assert (route.topology, route.length_m) == ("line", 3000)
 
 
+def test_a_part_that_meets_another_at_its_ends_and_middle_is_no_overlap():
+    route = measure_parts([(0, 0), (300, 400), (900, -400), (1200, 0)], [(0, 0), (1200, 0)])
+
+    assert route.length_m == 3200
+
+
 def test_an_out_and_back_line_keeps_both_passes():
     assert measure_parts([(0, 0), (2000, 0), (0, 0)]).length_m == 4000
 

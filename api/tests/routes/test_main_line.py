@@ -45,6 +45,15 @@ def test_the_main_line_turns_where_two_parts_cross():
     assert get_summary(route) == ("line", 5000, 2)
 
 
+def test_parts_that_cross_are_not_also_linked_across_a_gap():
+    route = measure_parts(
+        [(3000, 404), (800, 3000), (400, 400), (800, 400)],
+        [(404, 3), (404, 404), (30, 3), (0, 800)],
+    )
+
+    assert route.topology == "line"
+
+
 def test_a_spur_that_stops_short_of_the_line_is_not_a_section():
     assert get_summary(measure_parts(LINE, [(2000, 20), (2000, 300)])) == ("line", 5000, 1)
 

@@ -56,8 +56,8 @@ class Arrival(NamedTuple):
 
 def build_graph(lines: Sequence[Polyline]) -> Graph:
     """Return a connected graph: separate groups of lines are linked across the narrowest gaps."""
-    candidates = [*find_end_links(lines), *find_closing_links(lines)]
-    links = [*select_links(candidates, len(lines)), *find_crossings(lines)]
+    candidates = [*find_end_links(lines), *find_closing_links(lines), *find_crossings(lines)]
+    links = list(select_links(candidates, len(lines)))
     nodes = {node for link in links for node in (link.start, link.end)}
     for index, line in enumerate(lines):
         nodes.update(get_end_nodes(index, line))

@@ -100,7 +100,7 @@ def choose_ring(lines: Sequence[Polyline], graph: Graph) -> Path:
 def is_drawn_twice(lines: Sequence[Polyline], ring: Path) -> bool:
     """Two drawings of one trail form a ring that encloses almost nothing."""
     outline = np.vstack([line.projected_vertices for line in split_lines(lines, ring).main])
-    area = shapely.make_valid(shapely.Polygon(outline)).area
+    area = shapely.make_valid(shapely.Polygon([*outline, outline[0]])).area
     return bool(area / (measure_path_m(ring) / 2) < SAME_TRAIL_DISTANCE_M)
 
 

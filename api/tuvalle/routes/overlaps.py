@@ -12,6 +12,7 @@ OVERLAP_TOLERANCE_M = 2.0
 # Parts that only cross or meet are within the tolerance for a shorter distance than this.
 MIN_OVERLAP_M = 8.0
 MIN_REMAINDER_M = 0.5
+SAMPLE_SPACING_M = 10.0
 
 
 def remove_overlaps(parts: Sequence[Polyline]) -> list[Polyline]:
@@ -31,7 +32,13 @@ def remove_overlaps(parts: Sequence[Polyline]) -> list[Polyline]:
     for rank, part in enumerate(by_length[1:], start=1):
         first, last = np.searchsorted(breakpoints_m, [start_m, start_m + part.length_m])
         distances_m = np.union1d(part.distances_m, breakpoints_m[first:last] - start_m)
-        remainders += cut_out(part, find_overlaps(part, distances_m, index, rank))
+        stretches = find_overlaps(part, distances_m, index, rank)
+        if len(stretches) > 0:
+            # A long segment may only cross other lines at the three points that were tested.
+            samples_m = [np.arange(start, end, SAMPLE_SPACING_M) for start, end in stretches]
+            distances_m = np.union1d(distances_m, np.concatenate(samples_m))
+            stretches = find_overlaps(part, distances_m, index, rank)
+        remainders += cut_out(part, stretches)
         start_m += part.length_m
     return remainders
 
