@@ -308,12 +308,20 @@ describe('a line with a spur', () => {
         expect(hike.isOffRoute()).toBe(true);
     });
 
-    test('the shelter at its end is next at the junction', () => {
-        const hike = followWithSpur({ places: [buildRoutePlace('Laavu', [3000, 800])] });
+    test('a shelter on the spur is next at the junction', () => {
+        const hike = followWithSpur({ places: [buildRoutePlace('Laavu', [3000, 400])] });
 
         hike.walk('0,0 1000,0');
 
         expect(hike.getProgress()?.nextPlace?.distanceM).toBeCloseTo(2000, -1);
+    });
+
+    test('a shelter far along the spur is never next', () => {
+        const hike = followWithSpur({ places: [buildRoutePlace('Laavu', [3000, 800])] });
+
+        hike.walk('0,0 1000,0');
+
+        expect(hike.getProgress()?.nextPlace).toBeNull();
     });
 
     test('the route finishes at the end of the main line', () => {

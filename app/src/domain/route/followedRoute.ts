@@ -7,6 +7,8 @@ export type RoutePlace = Schemas['RoutePlace'];
 
 /** The route passes a place again wherever it comes within this of its nearest approach. */
 const PASS_TOLERANCE_M = 30;
+/** Farther than this from the main line, a distance to the junction would mislead. */
+export const MAX_BRANCH_OFFSET_M = 500;
 
 export interface PlacePass {
     place: RoutePlace;
@@ -32,6 +34,7 @@ export function prepareRoute(detail: RouteDetail): FollowedRoute {
     // Distances along the branches are never read, so their length does not matter.
     const branchIndex = branches.length > 0 ? buildRouteIndex(buildRouteLine(branches, 0)) : null;
     const placePasses = detail.places
+        .filter(({ distanceFromRouteM }) => distanceFromRouteM <= MAX_BRANCH_OFFSET_M)
         .flatMap((place) =>
             index
                 .findPasses(place, place.distanceFromRouteM + PASS_TOLERANCE_M)

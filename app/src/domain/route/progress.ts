@@ -2,14 +2,12 @@
 
 import { getDistanceM, type Position } from '../geometry';
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
-import type { FollowedRoute, RoutePlace } from './followedRoute';
+import { type FollowedRoute, MAX_BRANCH_OFFSET_M, type RoutePlace } from './followedRoute';
 import type { FollowState } from './followState';
 import { getRemainingM } from './matching';
 
 /** A place stays the next one until it is this far behind. */
 const PASSED_DISTANCE_M = 30;
-/** Farther than this from the main line, the figures of the junction would mislead. */
-const MAX_BRANCH_OFFSET_M = 500;
 
 export interface PlaceDistance {
     place: RoutePlace;
