@@ -1,4 +1,5 @@
 import os
+import shutil
 import zipfile
 
 import numpy as np
@@ -102,9 +103,10 @@ def test_refuses_a_path_that_would_open_another_file(tmp_path):
         read_file(tmp_path / "new!.kml")
 
 
-def test_says_to_unzip_an_archive_that_holds_a_directory(tmp_path):
-    with zipfile.ZipFile(tmp_path / "a.zip", "w") as archive:
-        archive.writestr("places/doc.kml", KML)
+def test_says_to_unzip_a_shapefile_inside_a_zipped_directory(tmp_path):
+    (tmp_path / "places").mkdir()
+    write_layer(tmp_path / "places/a.shp", KOTA_COLUMNS, [PROJECTED_POINT], crs="EPSG:3067")
+    shutil.make_archive(tmp_path / "a", "zip", tmp_path, "places")
 
     with pytest.raises(ImportFailedError, match="Unzip it"):
         read_file(tmp_path / "a.zip")
