@@ -9,7 +9,7 @@ import shapely
 from numpy.random import Generator
 from scipy.spatial import KDTree
 
-from tuvalle.directions.projection import Mask, Points, project_points
+from tuvalle.projection import Mask, Points, project_points
 
 BASEMAP_DIRECTORY = Path(__file__).parent.parent / "basemap"
 # Rural density halves with each such distance northwards.

@@ -13,7 +13,6 @@ from dev.sample_data.roads import add_forest_roads, generate_roads
 from dev.sample_data.route_examples import insert_route_examples
 from dev.sample_data.routes import generate_routes
 from tuvalle.directions.models import RoadGraph
-from tuvalle.directions.projection import Points
 from tuvalle.directions.roads import RoadNetwork
 from tuvalle.directions.storage import replace_road_graph
 from tuvalle.importers.records import ProviderRecord
@@ -21,6 +20,7 @@ from tuvalle.importers.service import import_records
 from tuvalle.importers.water import import_water
 from tuvalle.places.enums import Category, Source
 from tuvalle.places.models import Place, Provider
+from tuvalle.projection import Points
 
 SEED = 1917
 # Parking areas are among these, and over 40,000 places of the map's categories remain.

@@ -14,9 +14,9 @@ from dev.sample_data.basemap import Basemap
 from dev.sample_data.names import generate_genitive_name
 from dev.sample_data.place_profiles import KEY_INSTRUCTIONS, PLACE_PROFILES, YesNoShares
 from dev.sample_data.shapes import generate_loop
-from tuvalle.directions.projection import Points, unproject_points
 from tuvalle.importers.records import PlaceRecord
 from tuvalle.places.enums import AccessType, Category
+from tuvalle.projection import Points, unproject_points
 
 SHORE_NAME_DISTANCE_M = 250
 CLOSED_SHARE = 0.015

@@ -11,8 +11,8 @@ from scipy.spatial import Delaunay, KDTree
 from dev.sample_data.basemap import Basemap
 from dev.sample_data.names import generate_genitive_name
 from dev.sample_data.shapes import connect_points
-from tuvalle.directions.projection import Indices, Mask, Points
 from tuvalle.directions.roads import Road, RoadClass, RoadNetwork
+from tuvalle.projection import Indices, Mask, Points
 
 # The share of dry links that are built although the network is connected without them.
 REDUNDANT_LINK_SHARE = 0.55

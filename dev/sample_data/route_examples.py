@@ -10,8 +10,8 @@ from numpy.random import Generator
 from dev.sample_data.basemap import Basemap
 from dev.sample_data.routes import STEP_M, add_elevations
 from dev.sample_data.shapes import connect_points
-from tuvalle.directions.projection import Points, project_points
 from tuvalle.importers.records import RouteRecord
+from tuvalle.projection import Points, project_points
 from tuvalle.routes.enums import RouteType
 
 SEED = 1

@@ -10,9 +10,9 @@ from dev.sample_data.basemap import Basemap
 from dev.sample_data.names import generate_genitive_name
 from dev.sample_data.places import CLOSED_SHARE, DESCRIBED_SHARE, Sites, draw_attribute
 from dev.sample_data.shapes import connect_points, generate_line, generate_loop
-from tuvalle.directions.projection import Points, unproject_points
 from tuvalle.importers.records import RouteRecord
 from tuvalle.places.enums import Category
+from tuvalle.projection import Points, unproject_points
 from tuvalle.routes.enums import RouteType
 
 STEP_M = 40

@@ -3,7 +3,7 @@
 import numpy as np
 from numpy.random import Generator
 
-from tuvalle.directions.projection import Points
+from tuvalle.projection import Points
 
 
 def generate_noise(rng: Generator, point_count: int, cycle_counts: Points) -> Points:

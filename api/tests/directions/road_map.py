@@ -8,12 +8,12 @@ from sqlalchemy.orm import Session
 
 from tuvalle.coordinates import Position
 from tuvalle.directions.osm import read_road_network
-from tuvalle.directions.projection import project_points, unproject_points
 from tuvalle.directions.service import DirectionsPlanner
 from tuvalle.directions.storage import replace_road_graph
 from tuvalle.importers.records import ProviderRecord
 from tuvalle.importers.water import import_water
 from tuvalle.places.enums import Source
+from tuvalle.projection import project_points, unproject_points
 
 ORIGIN = np.array([500_000, 6_900_000])
 

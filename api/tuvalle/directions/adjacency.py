@@ -9,8 +9,8 @@ from numpy.typing import NDArray
 from scipy.sparse import csr_array
 
 from tuvalle.directions.edges import Edges
-from tuvalle.directions.projection import Indices, Mask, Points
 from tuvalle.directions.roads import RoadNetwork
+from tuvalle.projection import Indices, Mask, Points
 
 
 class Exit(NamedTuple):

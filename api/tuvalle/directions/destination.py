@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session
 
 from tuvalle.coordinates import Position
-from tuvalle.directions.projection import project_position
 from tuvalle.directions.schemas import RoadEndKind
 from tuvalle.directions.snapping import (
     NO_STOP_CLASSES,
@@ -18,6 +17,7 @@ from tuvalle.directions.water import crosses_water
 from tuvalle.geometry import build_geography_point
 from tuvalle.places.enums import Category
 from tuvalle.places.models import Place
+from tuvalle.projection import project_position
 
 # Map markers carry rounded coordinates.
 SAME_PLACE_DISTANCE_M = 3

@@ -6,8 +6,8 @@ import numpy as np
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
-from tuvalle.directions.projection import Indices, Mask, Points
 from tuvalle.directions.roads import RoadNetwork
+from tuvalle.projection import Indices, Mask, Points
 
 # A bearing spans this much road, so that a kink at the junction does not decide it.
 BEARING_DISTANCE_M = 20

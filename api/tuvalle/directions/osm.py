@@ -13,9 +13,9 @@ from scipy.spatial import KDTree
 
 from tuvalle.directions import osm_tags
 from tuvalle.directions.osm_tags import Tags
-from tuvalle.directions.projection import Points, project_points
 from tuvalle.directions.roads import MAX_MAJOR_RANK, Road, RoadClass, RoadNetwork
 from tuvalle.importers.errors import ImportFailedError
+from tuvalle.projection import Points, project_points
 
 HIGHWAY_VALUES = ", ".join(f"'{value}'" for value in osm_tags.HIGHWAYS)
 ROAD_CONDITION = f"""highway IN ({HIGHWAY_VALUES}) OR other_tags LIKE '%"route":"ferry"%'"""

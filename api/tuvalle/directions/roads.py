@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import NamedTuple
 
-from tuvalle.directions.projection import Indices, Points
+from tuvalle.projection import Indices, Points
 
 
 class RoadClass(StrEnum):

@@ -8,8 +8,8 @@ from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
 from tuvalle.directions.adjacency import Adjacency
-from tuvalle.directions.projection import Indices, Points
 from tuvalle.directions.shortcuts import ShortcutGraph
+from tuvalle.projection import Indices, Points
 
 LOCAL_SEARCH_S = 30 * 60
 # Searches from both ends meet at a node only if they overlap by the length of an edge.

@@ -10,7 +10,6 @@ from tuvalle.coordinates import Position
 from tuvalle.directions.adjacency import Adjacency
 from tuvalle.directions.destination import choose_stop
 from tuvalle.directions.models import RoadGraph
-from tuvalle.directions.projection import project_position, unproject_points
 from tuvalle.directions.schemas import Directions, DirectionsGeometry, Refusal, RoadEnd
 from tuvalle.directions.search import PathFinder
 from tuvalle.directions.snapping import NO_START_CLASSES, find_nearest_road_point
@@ -18,6 +17,7 @@ from tuvalle.directions.steps import build_steps
 from tuvalle.directions.storage import load_adjacency
 from tuvalle.directions.traversals import RoadPoint, Traversal, build_vertices, find_traversals
 from tuvalle.directions.water import crosses_water
+from tuvalle.projection import project_position, unproject_points
 
 # Walking in terrain at 4 km/h, on a way a third longer than the straight line.
 STRAIGHT_LINE_WALKING_SPEED_MPS = 3 / 3.6

@@ -7,8 +7,8 @@ import numpy as np
 from scipy.sparse import csr_array
 
 from tuvalle.directions.adjacency import Adjacency, select_fastest_arcs
-from tuvalle.directions.projection import Indices, Mask, Points
 from tuvalle.directions.roads import MAX_MAJOR_RANK
+from tuvalle.projection import Indices, Mask, Points
 
 # A search enters a shortcut only at its ends, so they must lie well within a local search.
 MAX_SHORTCUT_S = 12 * 60

@@ -8,9 +8,9 @@ import shapely
 
 from tuvalle.directions.adjacency import Adjacency
 from tuvalle.directions.maneuvers import choose_maneuver
-from tuvalle.directions.projection import unproject_points
 from tuvalle.directions.schemas import DirectionsStep, Maneuver
 from tuvalle.directions.traversals import RoadPoint, Traversal
+from tuvalle.projection import unproject_points
 
 DEPARTURE_BEARING_DISTANCE_M = 30
 

@@ -12,11 +12,11 @@ from sqlalchemy import Connection, delete, insert, select, text
 from tuvalle.directions.adjacency import Adjacency, build_adjacency
 from tuvalle.directions.edges import Edges, build_edges
 from tuvalle.directions.models import RoadEdge, RoadGraph, RoadGraphArray
-from tuvalle.directions.projection import Indices
 from tuvalle.directions.roads import RoadNetwork
 from tuvalle.geometry import FINLAND_SRID
 from tuvalle.importers.errors import ImportFailedError
 from tuvalle.importers.staging import copy_rows
+from tuvalle.projection import Indices
 
 BATCH_SIZE = 20_000
 

@@ -10,9 +10,9 @@ from shapely.ops import substring
 from sqlalchemy.orm import Session
 
 from tuvalle.directions.adjacency import Adjacency
-from tuvalle.directions.projection import Points
 from tuvalle.directions.search import PathFinder
 from tuvalle.directions.stretches import Stretch, load_stretches
+from tuvalle.projection import Points
 
 # The first and last edge are left out when less of them is driven.
 MIN_TRAVERSAL_M = 0.5

@@ -5,8 +5,8 @@ import shapely
 from sqlalchemy import func, literal, select
 from sqlalchemy.orm import Session
 
-from tuvalle.directions.projection import Mask, Points
 from tuvalle.importers.models import WaterArea
+from tuvalle.projection import Mask, Points
 
 # A beach or a pier is often recorded this far out in the water.
 SHORE_TOLERANCE_M = 30

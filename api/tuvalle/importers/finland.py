@@ -1,11 +1,9 @@
-"""Refuses positions outside Finland, and projects the ones inside it."""
+"""Refuses positions outside Finland."""
 
 import numpy as np
 import shapely
 from numpy.typing import NDArray
-from pyproj import Transformer
 
-from tuvalle.geometry import FINLAND_SRID, WGS84_SRID
 from tuvalle.importers.errors import InvalidRecordError
 
 # Finland and its territorial sea, with a margin of up to 30 km. A bounding box would let in
@@ -22,13 +20,6 @@ FINLAND_OUTLINE = shapely.from_wkt("""POLYGON ((
 shapely.prepare(FINLAND_OUTLINE)
 # Trails cross the border, but a vertex this many degrees away is a typing or GPS error.
 ROUTE_AREA = FINLAND_OUTLINE.envelope.buffer(3)
-
-TO_METRES = Transformer.from_crs(WGS84_SRID, FINLAND_SRID, always_xy=True)
-
-
-def project_to_metres(coordinates: NDArray[np.float64]) -> NDArray[np.float64]:
-    """Convert rows of longitude and latitude to ETRS-TM35FIN."""
-    return np.column_stack(TO_METRES.transform(coordinates[:, 0], coordinates[:, 1]))
 
 
 def build_outside_error(field: str, lat: float, lon: float) -> InvalidRecordError:

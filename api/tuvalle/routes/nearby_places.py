@@ -10,11 +10,11 @@ import shapely
 from sqlalchemy import func, select, true
 from sqlalchemy.orm import Session
 
-from tuvalle.directions.projection import project_points
 from tuvalle.places.enums import Category
 from tuvalle.places.models import Place
 from tuvalle.places.schemas import PlaceSummary
 from tuvalle.places.service import serialize_places
+from tuvalle.projection import project_points
 from tuvalle.routes.models import Route
 from tuvalle.routes.polyline import FloatArray, RouteLines
 from tuvalle.routes.schemas import RoutePlace

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 import numpy as np
 
-from tuvalle.directions.projection import project_points
+from tuvalle.projection import project_points
 from tuvalle.routes.polyline import FloatArray, Polyline
 from tuvalle.routes.segments import SegmentIndex
 

@@ -9,7 +9,7 @@ import shapely
 from numpy.typing import NDArray
 from pyproj import Geod
 
-from tuvalle.directions.projection import project_points
+from tuvalle.projection import project_points
 
 FloatArray = NDArray[np.float64]
 

@@ -11,8 +11,8 @@ from sqlalchemy import Connection, text
 
 from tuvalle.importers.classification import SHELTER_CATEGORIES
 from tuvalle.importers.duplicates.candidates import Match, find_neighbour_pairs
-from tuvalle.importers.finland import project_to_metres
 from tuvalle.places.enums import AccessType, Category
+from tuvalle.projection import project_points
 
 SIMILAR_NAME_DISTANCE_M = 150
 GENERIC_NAME_DISTANCE_M = 50
@@ -82,7 +82,7 @@ def find_place_matches(connection: Connection) -> Iterator[Match]:
         groups["shelter" if place.category in SHELTER_CATEGORIES else place.category].append(place)
 
     for group_name, places in groups.items():
-        points = project_to_metres(np.array([(place.lon, place.lat) for place in places]))
+        points = project_points(np.array([(place.lon, place.lat) for place in places]))
         provider_names = [place.provider_name for place in places]
         is_park = group_name == Category.NATIONAL_PARK
         radius_m = PARK_DISTANCE_M if is_park else SIMILAR_NAME_DISTANCE_M

@@ -7,8 +7,8 @@ import shapely
 from scipy.spatial import KDTree
 from sqlalchemy import Connection, select, text
 
-from tuvalle.directions.projection import project_points
 from tuvalle.importers.duplicates.candidates import Match, find_neighbour_pairs
+from tuvalle.projection import project_points
 from tuvalle.routes.models import Route
 
 # Between the corners of two bounding boxes, taken together as one four-dimensional point.

@@ -22,13 +22,13 @@ from tuvalle.importers.files.values import (
     quote_value,
 )
 from tuvalle.importers.finland import (
-    project_to_metres,
     require_line_in_finland,
     require_position_in_finland,
 )
 from tuvalle.importers.records import PlaceRecord, RouteRecord
 from tuvalle.importers.shapes import build_outline, find_marker_position, select_route_parts
 from tuvalle.places.enums import AccessType, Category
+from tuvalle.projection import project_points
 from tuvalle.routes.enums import RouteType
 
 MAX_LIT_LENGTH_KM = 5000
@@ -160,7 +160,7 @@ def read_point(point: shapely.Point) -> Position:
 
 
 def measure_segment_length_m(segment: RouteRecord) -> float:
-    return sum(float(shapely.LineString(project_to_metres(part)).length) for part in segment.parts)
+    return sum(float(shapely.LineString(project_points(part)).length) for part in segment.parts)
 
 
 def join_segments(segments: Sequence[RouteRecord]) -> RouteRecord:
