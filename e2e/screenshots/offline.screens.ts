@@ -60,7 +60,7 @@ test('offline-unavailable', async ({ phone, capture }) => {
         await postReadyArea(token, `Kuopio ${number}`, getBoundsAround(KUOPIO, 5000));
     }
     await phone.getButton('Retry').click();
-    await getAreaCard(phone, 'Kuopio 1').waitFor();
+    await phone.getText('10 of 10 areas').waitFor();
     await capture('limit', phone.getButton('Add area'));
 });
 

@@ -41,8 +41,6 @@ export async function openModifiedRoute(
     await openRoute(phone, route);
 }
 
-export const NO_ELEVATION = { ascentM: null, descentM: null, elevationProfile: null };
-
 /** Walks a route faster than real time, by dating its fixes as a walker's would be. */
 export class Hiker {
     private readonly followed;

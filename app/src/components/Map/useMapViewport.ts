@@ -28,8 +28,7 @@ export function useMapViewport(): MapViewport {
     const handleCameraIdle = useCallback(
         (next: Viewport) => {
             handleCameraChange(next);
-            // Mapbox also goes idle after drawing new data. An equal viewport must not redraw it.
-            setViewport((current) => (shallowEqual(current?.bounds, next.bounds) ? current : next));
+            setViewport(next);
             dispatch(saveCamera(next));
         },
         [dispatch, handleCameraChange],

@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shallowEqual } from 'react-redux';
 
 import type { RouteDetail } from '../../api/types';
 import type { Viewport } from '../../domain/camera';
@@ -89,10 +88,7 @@ export function AddAreaScreen({
 
     function handleCameraIdle(viewport: Viewport): void {
         setCamera(viewport);
-        // Mapbox also goes idle after drawing new data. An equal viewport must not redraw it.
-        setRestingViewport((current) =>
-            shallowEqual(current?.bounds, viewport.bounds) ? current : viewport,
-        );
+        setRestingViewport(viewport);
     }
 
     const bounds = selection?.bounds ?? initialBounds;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { RouteDetail } from '../../api/types';
-import { type Coordinates, getMainParts } from '../../domain/route/routeLine';
+import { type Coordinates, getBranches, getMainParts } from '../../domain/route/routeLine';
 import type { MapOverlay, OverlayLayer } from '../../services/mapView';
 import { buildFeature, buildFeatureCollection } from '../MapCanvas/features';
 import { buildCasedLineLayers } from '../MapCanvas/layers';
@@ -15,12 +15,11 @@ function buildLineOverlay(id: string, parts: Coordinates, layers: OverlayLayer[]
 
 /** The route's branches as thin lines, and over them its main line in `mainLayers`. */
 export function useRouteLineOverlays(route: RouteDetail, mainLayers: OverlayLayer[]): MapOverlay[] {
-    return useMemo(() => {
-        const mainParts = getMainParts(route);
-        const branches = route.geometry.coordinates.slice(mainParts.length);
-        return [
-            buildLineOverlay('route-branches', branches, BRANCH_LAYERS),
-            buildLineOverlay('route-main', mainParts, mainLayers),
-        ];
-    }, [route, mainLayers]);
+    return useMemo(
+        () => [
+            buildLineOverlay('route-branches', getBranches(route), BRANCH_LAYERS),
+            buildLineOverlay('route-main', getMainParts(route), mainLayers),
+        ],
+        [route, mainLayers],
+    );
 }
