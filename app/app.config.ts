@@ -25,7 +25,7 @@ const config: ExpoConfig = {
     name: 'Tuvalle',
     slug: 'tuvalle',
     scheme: 'tuvalle',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -59,7 +59,7 @@ def create_api() -> FastAPI:
     """Return the endpoints without settings, which is enough to export the OpenAPI document."""
     app = FastAPI(
         title="Tuvalle API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_engine,
         # The interactive documentation pages load their scripts from third-party hosts.
         docs_url=None,
