@@ -36,7 +36,7 @@ export function RouteDetailScreen({
         Math.round(useWindowDimensions().height * OPEN_SHEET_RATIO),
     ];
     const [isLowered, setIsLowered] = useState(false);
-    const insets = useMapInsets(safeArea.top + 24, sheetHeights[isLowered ? 0 : 1]);
+    const insets = useMapInsets(safeArea.top + TOUCH_TARGET, sheetHeights[isLowered ? 0 : 1]);
     // An observable, so that a drag on the profile renders only the profile and the map.
     const [cursorM] = useState(() => createObservable<number | null>(null));
 
