@@ -1,4 +1,4 @@
-import { createTestEmail, signIn } from '../support/account';
+import { createTestEmail, relaunchWithExpiredSession, signIn } from '../support/account';
 import {
     addPhotos,
     createList,
@@ -61,10 +61,7 @@ test('account-profile', async ({ phone, capture }) => {
     await capture('deletion', phone.getButton('Delete account'));
     await phone.getButton('Data and credits').click();
     await capture('credits');
-    // The app is closed first, so that it gets its 401 after the restart.
-    await phone.page.goto('about:blank');
-    runSql(`DELETE FROM user_sessions WHERE user_id = '${uid}'`);
-    await phone.launch();
+    await relaunchWithExpiredSession(phone, uid);
     await phone.getButton('Back').click();
     await phone.setConnection('airplane');
     await phone.page.evaluate(() =>

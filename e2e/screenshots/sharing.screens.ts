@@ -1,5 +1,4 @@
-import { signIn } from '../support/account';
-import { runSql } from '../support/environment';
+import { relaunchWithExpiredSession, signIn } from '../support/account';
 import { expect } from '../support/phone';
 import { createLink, sendRequest } from '../support/sharing';
 import { test } from './capture';
@@ -63,10 +62,7 @@ test('sharing-faults', async ({ phone, capture }) => {
     await phone.getButton('Open Settings').waitFor();
     await capture('task-failed');
 
-    // The app is closed first, so that it gets its 401 after the restart.
-    await phone.page.goto('about:blank');
-    runSql(`DELETE FROM user_sessions WHERE user_id = '${uid}'`);
-    await phone.launch();
+    await relaunchWithExpiredSession(phone, uid);
     await phone.getButton('Send code').waitFor();
     await capture('sign-in-again');
     await phone.getButton('Back').click();

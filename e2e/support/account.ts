@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { runSql } from './environment';
 import type { Phone } from './phone';
 
 /** The development server sends this code to every address at example.com. */
@@ -29,4 +30,11 @@ export async function completeSignIn(phone: Phone, email = createTestEmail()) {
     await phone.page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
     await phone.getButton('Send code').click();
     await phone.page.getByRole('textbox', { name: 'Six-digit code' }).fill(TEST_LOGIN_CODE);
+}
+
+/** The app is closed while the session ends, so that it gets its 401 after the restart. */
+export async function relaunchWithExpiredSession(phone: Phone, uid: string) {
+    await phone.page.goto('about:blank');
+    runSql(`DELETE FROM user_sessions WHERE user_id = '${uid}'`);
+    await phone.launch();
 }
