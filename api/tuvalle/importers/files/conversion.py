@@ -160,7 +160,9 @@ def read_point(point: shapely.Point) -> Position:
 
 
 def measure_segment_length_m(segment: RouteRecord) -> float:
-    return sum(float(shapely.LineString(project_points(part)).length) for part in segment.parts)
+    return sum(
+        float(shapely.LineString(project_points(part[:, :2])).length) for part in segment.parts
+    )
 
 
 def join_segments(segments: Sequence[RouteRecord]) -> RouteRecord:
