@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -17,12 +18,13 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { PinnedText } from '../ui/textScale';
 import { AreaCard } from './AreaCard';
-import { useAccountAreas, useAreaSynchronization } from './useAreas';
+import { resynchronizeAreas, useAccountAreas, useAreaSynchronization } from './useAreas';
 import { useOpenAddArea } from './useOpenAddArea';
 
 export function OfflineScreen(): ReactElement {
     const { t } = useTranslation('offline');
     const { formatBytes } = useFormatters();
+    const queryClient = useQueryClient();
     const user = useCurrentUser();
     const areas = useAccountAreas();
     const { isEnabled, isLoading, error, refetch } = useAreaSynchronization();
@@ -31,9 +33,9 @@ export function OfflineScreen(): ReactElement {
     useFocusEffect(
         useCallback(() => {
             if (isEnabled) {
-                void refetch({ cancelRefetch: false });
+                void resynchronizeAreas(queryClient);
             }
-        }, [isEnabled, refetch]),
+        }, [isEnabled, queryClient]),
     );
 
     function renderWithoutAreas(): ReactElement {

@@ -1,9 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { isAreaUsable, type OfflineArea } from '../../domain/offline/area';
 import { useIsOnline, useObservable, useServices } from '../../providers/services';
 import { useCurrentUser } from '../../providers/session';
+
+const SYNCHRONIZATION_KEY = ['offlineAreas'];
 
 /** The signed-in user's areas, on this phone or not. */
 export function useAccountAreas(): OfflineArea[] {
@@ -24,9 +26,17 @@ export function useAreaSynchronization(): UseQueryResult<null> {
     const uid = useCurrentUser()?.uid;
     const isExpired = useObservable(session.isExpired);
     return useQuery({
-        queryKey: ['offlineAreas', uid],
+        queryKey: [...SYNCHRONIZATION_KEY, uid],
         queryFn: () => offlineAreas.synchronize().then(() => null),
         enabled: useIsOnline() && uid !== undefined && !isExpired,
         meta: { isSilent: true },
     });
+}
+
+/** A synchronization that is under way may have read the areas already, so another follows it. */
+export async function resynchronizeAreas(queryClient: QueryClient): Promise<void> {
+    const filters = { queryKey: SYNCHRONIZATION_KEY, type: 'active' } as const;
+    const options = { cancelRefetch: false };
+    await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, options);
+    await queryClient.refetchQueries(filters, options);
 }
