@@ -29,6 +29,19 @@ export function useFollowStatus({ route, state }: FollowSession): FollowStatus |
     const accuracyM = useObservable(lastFix)?.accuracyM ?? 0;
     const isSignalLost = useIsFixOutdated(state?.fix ?? null);
 
+    function buildSettingsWarning(
+        cause: 'locationOff' | 'approximate',
+        icon: IconName,
+    ): FollowStatus {
+        return {
+            tone: 'warning',
+            icon,
+            title: t(`${cause}.title`),
+            message: t(`${cause}.message`),
+            onPress: () => void openSettings?.(),
+        };
+    }
+
     if (state?.finishedAt) {
         return {
             tone: 'positive',
@@ -38,22 +51,10 @@ export function useFollowStatus({ route, state }: FollowSession): FollowStatus |
         };
     }
     if (hasFailed) {
-        return {
-            tone: 'warning',
-            icon: 'crosshairs-off',
-            title: t('locationOff.title'),
-            message: t('locationOff.message'),
-            onPress: () => void openSettings?.(),
-        };
+        return buildSettingsWarning('locationOff', 'crosshairs-off');
     }
     if (accuracyM >= APPROXIMATE_ACCURACY_M && (!state || isSignalLost)) {
-        return {
-            tone: 'warning',
-            icon: 'crosshairs-question',
-            title: t('approximate.title'),
-            message: t('approximate.message'),
-            onPress: () => void openSettings?.(),
-        };
+        return buildSettingsWarning('approximate', 'crosshairs-question');
     }
     if (!state) {
         return {
